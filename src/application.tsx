@@ -1,0 +1,16 @@
+import '~/theme/global.css';
+
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { type Services, ServicesContext } from '~/services/services';
+
+const routeContext = require.context('./app', true, /\.tsx$/);
+
+export function Application({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </ServicesContext>
+  );
+}
