@@ -3,12 +3,15 @@ import type { Project, Turbine } from './project';
 /** A limit of the data that the sheet, the views and the snapshot stamp must all state. */
 export type Caveat = 'derivedDimensions' | 'defaultDimensions' | 'incompleteLayout';
 
-type LayoutFields = Pick<Project, 'source' | 'status' | 'unpositionedTurbineCount'>;
+type LayoutFields = Pick<Project, 'status' | 'unpositionedTurbineCount'>;
 
-/** A planned project's single registered turbine is often a placeholder for a whole farm. */
+/**
+ * A planned project's single registered turbine is often a placeholder for a whole farm. An own
+ * project has the status `unknown`, unless it is a copy, which keeps its original's.
+ */
 export function isLayoutIncomplete(project: LayoutFields, turbineCount: number): boolean {
   if (project.unpositionedTurbineCount > 0) return true;
-  return project.source === 'public' && project.status === 'planned' && turbineCount === 1;
+  return project.status === 'planned' && turbineCount === 1;
 }
 
 export function getCaveats(project: LayoutFields, turbines: readonly Turbine[]): Caveat[] {

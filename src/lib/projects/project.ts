@@ -52,7 +52,7 @@ export interface Project {
   /** In display order, and never empty. */
   alternatives: Alternative[];
   wind: WindInfo | null;
-  /** Turbines that the registry lists without a position. */
+  /** Turbines that the registry lists without a position, plus those that a copy left out. */
   unpositionedTurbineCount: number;
   isAppealed: boolean;
   createdAt: string;

@@ -1,1 +1,23 @@
-export const projects = {} as const;
+export const projects = {
+  eyebrow: 'On this phone',
+  newProject: 'New project',
+  importLayout: 'Import a layout',
+  emptyTitle: 'Plan your own layout',
+  empty: 'No projects yet – long-press the map to place a turbine.',
+  openMap: 'Open the map',
+  distanceAway: '{{distance}} away',
+  editedToday: 'edited today',
+  editedYesterday: 'edited yesterday',
+  editedOn: 'edited {{date}}',
+  deleteLabel: 'Delete {{name}}',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteBody: 'Its alternatives and turbines are deleted too. This cannot be undone.',
+  deleteFailed: 'Could not delete the project. It is unchanged, so try again.',
+  copy: 'Copy as own project',
+  copySuffix: '(copy)',
+  copyLimitTitle: 'Copy {{maxTurbineCount}} of {{turbineCount}} turbines?',
+  copyLimitBody:
+    'An own project holds at most {{maxTurbineCount}} turbines in an alternative. The copy takes those nearest to you, or to the centre of the map when your position is unknown.',
+  copyLimitConfirm: 'Copy {{maxTurbineCount}}',
+  copyFailed: 'Could not make the copy. Try again.',
+} as const;
