@@ -12,7 +12,7 @@ function useSettingsStore(): SettingsStore {
   return store;
 }
 
-export function useSettings<Value>(selectValue: (settings: Settings) => Value): Value {
+export function useSetting<Value>(selectValue: (settings: Settings) => Value): Value {
   return useStore(useSettingsStore(), selectValue);
 }
 

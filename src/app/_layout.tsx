@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { UserLocationProvider } from '~/components/location/user-location-provider';
+import { RootStack } from '~/components/navigation/root-stack';
+import { AppProviders } from '~/components/startup/app-providers';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <UserLocationProvider>
+        <RootStack />
+      </UserLocationProvider>
+    </AppProviders>
+  );
+}

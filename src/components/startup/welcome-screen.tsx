@@ -1,0 +1,45 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RaisedButton } from '~/components/ui/raised-button';
+import { Typography } from '~/components/ui/typography';
+import { useUpdateSettings } from '~/lib/settings/use-setting';
+import { ThemeProvider } from '~/theme/theme-provider';
+
+import { DisclaimerItems } from './disclaimer-items';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <ThemeProvider colorScheme="dark">
+      <StatusBar style="light" />
+      <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom + 16 }}>
+        <ScrollView bounces={false} contentContainerClassName="grow" tabIndex={0}>
+          <View className="gap-5 px-5 pb-6 pt-2">
+            <View className="gap-1.5">
+              <Typography variant="overline" color="primary">
+                {t('common.appName')}
+              </Typography>
+              <Typography variant="hero" role="heading">
+                {t('startup.headline')}
+              </Typography>
+            </View>
+            <DisclaimerItems />
+          </View>
+        </ScrollView>
+        <RaisedButton
+          label={t('startup.accept')}
+          onPress={() => updateSettings({ disclaimerAccepted: true })}
+          className="mx-5 mt-2"
+          testID="accept-disclaimer"
+        />
+      </View>
+    </ThemeProvider>
+  );
+}
