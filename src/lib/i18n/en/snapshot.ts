@@ -1,1 +1,20 @@
-export const snapshot = {} as const;
+export const snapshot = {
+  shutter: 'Save a snapshot',
+  saving: { title: 'Saving snapshot…' },
+  saved: { title: 'Saved to your photos' },
+  denied: {
+    title: 'Snapshot not saved',
+    body: 'Allow Vindsikt to add photos, then take it again. It never reads your library.',
+  },
+  failed: {
+    title: 'Could not save the snapshot',
+    body: 'Check that the phone has free storage, then take it again.',
+  },
+  stamp: {
+    drawnView: 'Drawn view, not a photo',
+    direction: 'Facing {{bearing}}',
+    fieldOfView: 'field of view {{horizontal}}° × {{vertical}}°',
+    assumedFieldOfView: 'field of view {{horizontal}}° × {{vertical}}° (assumed)',
+    nearestTurbine: 'Nearest turbine {{distance}}, {{height}} tall',
+  },
+} as const;
