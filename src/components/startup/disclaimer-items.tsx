@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconTile } from '~/components/ui/icon-tile';
+import { IconBadge } from '~/components/ui/icon-badge';
 import { Typography } from '~/components/ui/typography';
 
 const ITEMS = [
@@ -19,7 +19,7 @@ export function DisclaimerItems(): ReactElement {
     <View className="gap-4">
       {ITEMS.map(({ key, icon }) => (
         <View key={key} className="flex-row gap-3">
-          <IconTile icon={icon} />
+          <IconBadge icon={icon} />
           <View className="flex-1 gap-0.5">
             <Typography variant="heading">{t(`common.${key}.title`)}</Typography>
             <Typography color="text-secondary">{t(`common.${key}.body`)}</Typography>

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { ColorToken } from '~/theme/palettes';
 import { usePalette } from '~/theme/theme-provider';
 
-import { IconTile } from './icon-tile';
+import { IconBadge } from './icon-badge';
 import { Typography } from './typography';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2';
@@ -39,7 +39,7 @@ export function ListRow({
   const palette = usePalette();
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={color} />}
+      {icon && <IconBadge icon={icon} color={color} />}
       <View className="flex-1">
         <Typography color={color}>{title}</Typography>
         {subtitle ? (

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { ColorToken } from '~/theme/palettes';
 
-import { IconTile } from './icon-tile';
+import { IconBadge } from './icon-badge';
 import { Typography } from './typography';
 
 interface MessageViewProps {
@@ -32,7 +32,7 @@ export function MessageView({
       className="flex-1"
       contentContainerClassName="grow items-center justify-center gap-3 px-8 py-6"
     >
-      <IconTile icon={icon} color={color} sizePx={64} />
+      <IconBadge icon={icon} color={color} sizePx={64} />
       <Typography variant="figure" role="heading" className="mt-1 text-center">
         {title}
       </Typography>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { type ColorToken, withOpacity } from '~/theme/palettes';
 import { usePalette } from '~/theme/theme-provider';
 
-interface IconTileProps {
+interface IconBadgeProps {
   icon: LucideIcon;
   color?: ColorToken;
   sizePx?: number;
@@ -13,12 +13,12 @@ interface IconTileProps {
   rotationDeg?: number;
 }
 
-export function IconTile({
+export function IconBadge({
   icon: Icon,
   color = 'primary',
   sizePx = 40,
   rotationDeg = 0,
-}: IconTileProps): ReactElement {
+}: IconBadgeProps): ReactElement {
   const tint = usePalette()[color];
   return (
     <View
