@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { UserLocationProvider } from '~/components/location/user-location-provider';
 import { RootStack } from '~/components/navigation/root-stack';
 import { AppProviders } from '~/components/startup/app-providers';
+import { TerrainProvider } from '~/components/terrain/terrain-provider';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -10,7 +11,9 @@ export default function AppLayout(): ReactElement {
   return (
     <AppProviders>
       <UserLocationProvider>
-        <RootStack />
+        <TerrainProvider>
+          <RootStack />
+        </TerrainProvider>
       </UserLocationProvider>
     </AppProviders>
   );
