@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DraftProvider } from '~/components/editor/draft-provider';
 import { UserLocationProvider } from '~/components/location/user-location-provider';
 import { RootStack } from '~/components/navigation/root-stack';
 import { AppProviders } from '~/components/startup/app-providers';
@@ -12,7 +13,9 @@ export default function AppLayout(): ReactElement {
     <AppProviders>
       <UserLocationProvider>
         <TerrainProvider>
-          <RootStack />
+          <DraftProvider>
+            <RootStack />
+          </DraftProvider>
         </TerrainProvider>
       </UserLocationProvider>
     </AppProviders>

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, use, useEffect, useSt
 import { useStore } from 'zustand';
 
 import { createDraftStore, type DraftState, type DraftStore } from '~/lib/editor/draft-store';
+import type { Project } from '~/lib/projects/project';
 import { useServices } from '~/services/services';
 
 const DraftContext = createContext<DraftStore | null>(null);
@@ -29,4 +30,12 @@ export function useDraftStore(): DraftStore {
 
 export function useDraft<Selection>(selector: (state: DraftState) => Selection): Selection {
   return useStore(useDraftStore(), selector);
+}
+
+/** For components below a check that the draft has a project. */
+export function useDraftProject<Selection>(selector: (project: Project) => Selection): Selection {
+  return useDraft(({ project }) => {
+    if (!project) throw new Error('useDraftProject requires an open draft');
+    return selector(project);
+  });
 }

@@ -22,6 +22,15 @@ export function getNewProjectRoute(position?: Position): Href {
   return { pathname: '/editor', params: { lat: position?.lat, lon: position?.lon } };
 }
 
+/** Opens the editor on the unsaved draft. */
+export function getDraftRoute(): Href {
+  return { pathname: '/editor', params: { source: 'draft' } };
+}
+
+export function getEditorMapRoute(): Href {
+  return '/editor/map';
+}
+
 /** Without `turbineId` the editor adds a turbine by coordinates. */
 export function getTurbineEditorRoute(turbineId?: string): Href {
   return { pathname: '/editor/turbine', params: { turbineId } };
