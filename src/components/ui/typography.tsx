@@ -20,6 +20,8 @@ const VARIANT_CLASSES = {
   body: 'font-body text-body',
   strong: 'font-body-strong text-body',
   caption: 'font-body text-caption',
+  /** Badges and notes that must cover little of the camera's view. */
+  fine: 'font-body text-label',
 };
 
 export interface TypographyProps extends TextProps {

@@ -19,6 +19,8 @@ export const settingsSchema = z.object({
   language: z.catch(z.enum(['system', 'en', 'sv']), 'system'),
   showsOccludedOutlines: z.catch(z.boolean(), true),
   showsNearbyProjects: z.catch(z.boolean(), false),
+  /** The back camera's 35 mm equivalent focal length. `absent` means that its photos state none. */
+  focalLength35Mm: z.catch(z.union([z.number(), z.enum(['unread', 'absent'])]), 'unread'),
   isAlignmentHintDismissed: z.catch(z.boolean(), false),
 });
 

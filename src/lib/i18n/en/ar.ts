@@ -1,6 +1,7 @@
 export const ar = {
   turbineList: 'Turbine list',
   drawnView: 'Open the drawn view',
+  dismiss: 'Dismiss: {{title}}',
   gate: {
     eyebrow: 'Before you start',
     title: 'Allow access',
@@ -88,7 +89,9 @@ export const ar = {
   notes: {
     count_one: '{{count}} note',
     count_other: '{{count}} notes',
-    collapseHint: 'Folds the notes away',
+    outOfRange_one: '{{count}} turbine is beyond view range',
+    outOfRange_other: '{{count}} turbines are beyond view range',
+    hidden: 'Hidden from here: {{hiddenCount}} of {{turbines}}',
     obstacles: 'Trees and buildings are not modelled',
     approximateTerrain: 'Approximate terrain',
     noTerrain: 'No terrain data here, so hills hide nothing',

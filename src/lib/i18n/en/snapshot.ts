@@ -13,8 +13,9 @@ export const snapshot = {
   stamp: {
     drawnView: 'Drawn view, not a photo',
     direction: 'Facing {{bearing}}',
-    fieldOfView: 'field of view {{horizontal}}° × {{vertical}}°',
-    assumedFieldOfView: 'field of view {{horizontal}}° × {{vertical}}° (assumed)',
+    fieldOfView: 'Field of view {{horizontal}}° × {{vertical}}°',
+    assumedFieldOfView: 'Field of view {{horizontal}}° × {{vertical}}° (assumed)',
     nearestTurbine: 'Nearest turbine {{distance}}, {{height}} tall',
+    eyeHeight: 'Eye height {{height}}',
   },
 } as const;

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 export const ar: Translation<'ar'> = {
   turbineList: 'Lista över verk',
   drawnView: 'Öppna ritad vy',
+  dismiss: 'Dölj: {{title}}',
   gate: {
     eyebrow: 'Innan du börjar',
     title: 'Tillåt åtkomst',
@@ -90,7 +91,9 @@ export const ar: Translation<'ar'> = {
   notes: {
     count_one: '{{count}} anmärkning',
     count_other: '{{count}} anmärkningar',
-    collapseHint: 'Fäller ihop anmärkningarna',
+    outOfRange_one: '{{count}} verk ligger utom räckvidd',
+    outOfRange_other: '{{count}} verk ligger utom räckvidd',
+    hidden: 'Skymda härifrån: {{hiddenCount}} av {{turbines}}',
     obstacles: 'Träd och byggnader ingår inte',
     approximateTerrain: 'Ungefärlig terräng',
     noTerrain: 'Terrängdata saknas här, så höjder skymmer inget',

@@ -15,8 +15,9 @@ export const snapshot: Translation<'snapshot'> = {
   stamp: {
     drawnView: 'Ritad vy, inte ett foto',
     direction: 'Riktning {{bearing}}',
-    fieldOfView: 'synfält {{horizontal}}° × {{vertical}}°',
-    assumedFieldOfView: 'synfält {{horizontal}}° × {{vertical}}° (antaget)',
+    fieldOfView: 'Synfält {{horizontal}}° × {{vertical}}°',
+    assumedFieldOfView: 'Synfält {{horizontal}}° × {{vertical}}° (antaget)',
     nearestTurbine: 'Närmaste verk {{distance}}, totalhöjd {{height}}',
+    eyeHeight: 'Ögonhöjd {{height}}',
   },
 };
