@@ -3,7 +3,7 @@ import type { CoordinateError } from './coordinate-result';
 export type UnsupportedSystem = Extract<CoordinateError, 'rt90' | 'localSweref' | 'otherSystem'>;
 
 const SUPPORTED_NAME =
-  /wgs[ _-]?84|sweref[ _-]?(?:99)?[ _-]?(?:tm)?|epsg[ :_]*(?:3006|4326|4619)(?!\d)/g;
+  /wgs[ _-]?84|sweref[ _-]?(?:99)?[ _-]?(?:tm)?|epsg[ :_]*(?:3006|4326|4619|5845)(?!\d)/g;
 
 /** The twelve local zones are named after their central meridian in degrees and minutes. */
 const LOCAL_ZONE_NAME =

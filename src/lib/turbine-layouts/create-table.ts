@@ -1,0 +1,98 @@
+import { parseDecimal } from '~/lib/numbers/parse-decimal';
+
+import { isKnownHeader } from './column-headers';
+import { classifyCell } from './coordinate-cells';
+import { detectPositionColumns, detectValueColumns } from './detect-columns';
+import { findBest } from './find-best';
+import type { LayoutTable, TableRow } from './layout';
+import { IMPORT_LIMITS } from './layout-error';
+
+/** The header is among this many first non-empty rows. */
+const MAX_HEADER_INDEX = 30;
+
+/** Returns the index of the header's first row, and the index after its last. */
+type HeaderRange = [startIndex: number, endIndex: number];
+
+function getFilledCells({ cells }: TableRow): string[] {
+  return cells.filter((cell) => cell !== '');
+}
+
+function hasCoordinates(row: TableRow): boolean {
+  const kinds = getFilledCells(row).flatMap((cell) => classifyCell(cell) ?? []);
+  return kinds.length >= 2 || kinds.includes('pair');
+}
+
+function countKnownHeaders(row: TableRow): number {
+  return hasCoordinates(row) ? 0 : getFilledCells(row).filter(isKnownHeader).length;
+}
+
+/** A second header row holds system names above the axes, or units below the names. */
+function isHeaderContinuation(row: TableRow | undefined): boolean {
+  if (!row) return false;
+  const filledCount = getFilledCells(row).length;
+  return countKnownHeaders(row) === filledCount && (filledCount > 1 || row.cells[0] === '');
+}
+
+function findHeaderRange(rows: TableRow[]): HeaderRange {
+  const firstRows = rows.slice(0, MAX_HEADER_INDEX);
+  const bestRow = findBest(firstRows, (row) => [countKnownHeaders(row)]);
+  if (bestRow && countKnownHeaders(bestRow) >= 2) {
+    const index = rows.indexOf(bestRow);
+    return [
+      isHeaderContinuation(rows[index - 1]) ? index - 1 : index,
+      isHeaderContinuation(rows[index + 1]) ? index + 2 : index + 1,
+    ];
+  }
+  // Without known names, a header is a row of words directly above the first coordinates.
+  const coordinatesIndex = firstRows.findIndex(hasCoordinates);
+  const dataIndex = coordinatesIndex < 0 ? 1 : coordinatesIndex;
+  const [rowAbove, dataRow] = [rows[dataIndex - 1], rows[dataIndex]];
+  if (!rowAbove || !dataRow) return [0, 0];
+  const cellsAbove = getFilledCells(rowAbove);
+  if (cellsAbove.some((cell) => parseDecimal(cell) !== null)) return [0, 0];
+  const isHeader = cellsAbove.length >= Math.min(2, getFilledCells(dataRow).length);
+  return [isHeader ? dataIndex - 1 : dataIndex, dataIndex];
+}
+
+function countUsedColumns({ cells }: TableRow): number {
+  let count = cells.length;
+  while (count > 0 && cells[count - 1] === '') count -= 1;
+  return count;
+}
+
+/**
+ * Finds the header among the non-empty `rows`, and detects the columns' roles. A row with cells
+ * beyond the header is rejected: an unquoted delimiter has shifted its values.
+ */
+export function createTable(rows: TableRow[], sheetName: string | null = null): LayoutTable {
+  const columnCount = rows.reduce((count, row) => Math.max(count, countUsedColumns(row)), 0);
+  const headers = new Array<string>(columnCount).fill('');
+  if (columnCount > IMPORT_LIMITS.maxColumnCount) {
+    return { sheetName, headers, titleRows: [], rows, detectedMapping: {} };
+  }
+
+  const [startIndex, endIndex] = findHeaderRange(rows);
+  const headerRows = rows.slice(startIndex, endIndex);
+  for (const index of headers.keys()) {
+    headers[index] = headerRows
+      .map(({ cells }) => cells[index] ?? '')
+      .join(' ')
+      .trim();
+  }
+  const maxCellCount = headerRows.at(-1)?.cells.length ?? Infinity;
+  const dataRows = rows
+    .slice(endIndex)
+    .map((row): TableRow =>
+      countUsedColumns(row) > maxCellCount ? { ...row, cause: 'files.causes.cellCount' } : row,
+    );
+  return {
+    sheetName,
+    headers,
+    titleRows: rows.slice(0, startIndex),
+    rows: dataRows,
+    detectedMapping: {
+      ...detectValueColumns(headers),
+      ...detectPositionColumns(headers, dataRows),
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import * as z from 'zod/mini';
+
+import { DIMENSIONS_SOURCES, PROJECT_STATUSES } from '~/lib/projects/project';
+import { nameSchema, positionSchema, projectDetailsSchema } from '~/lib/projects/project-schema';
+
+import {
+  getAssumedFields,
+  type ImportedAlternative,
+  type LayoutSource,
+  type RejectedRow,
+} from './layout';
+import { LayoutError } from './layout-error';
+import { PROJECT_FILE_VERSION } from './write-project-geojson';
+
+const versionSchema = z.object({ version: z.number() });
+const countSchema = z.int().check(z.gte(0));
+
+const metadataSchema = z.extend(projectDetailsSchema, {
+  status: z.enum(PROJECT_STATUSES),
+  municipality: z.nullable(z.string()),
+  wind: z.nullable(
+    z.object({ directionDeg: z.number(), source: z.string(), fetchedAt: z.string() }),
+  ),
+  unpositionedTurbineCount: countSchema,
+  isAppealed: z.boolean(),
+  alternatives: z.array(z.object({ name: nameSchema })).check(z.minLength(1)),
+  activeAlternativeIndex: countSchema,
+});
+
+// The editor's ranges do not apply: a copy of a public project can hold turbines outside them,
+// and its backup must restore them.
+const featureSchema = z.object({
+  properties: z.object({
+    alternativeIndex: countSchema,
+    hubHeightM: z.number().check(z.positive()),
+    rotorDiameterM: z.number().check(z.positive()),
+    groundElevationM: z.nullable(z.number()),
+    dimensionsSource: z.enum(DIMENSIONS_SOURCES),
+  }),
+  geometry: z.object({
+    type: z.literal('Point'),
+    coordinates: z.tuple([positionSchema.shape.lon, positionSchema.shape.lat], z.number()),
+  }),
+});
+
+function getIssuePath(error: z.core.$ZodError | undefined): string | undefined {
+  return error?.issues[0]?.path.join('.');
+}
+
+/** Reads the output of `writeProjectGeoJson`, given its `vindsikt` member and its features. */
+export function readProjectFile(member: unknown, features: unknown[]): LayoutSource {
+  if ((versionSchema.safeParse(member).data?.version ?? 0) > PROJECT_FILE_VERSION) {
+    throw new LayoutError('newerVersion');
+  }
+  const { data, error } = metadataSchema.safeParse(member);
+  if (!data) throw new LayoutError('damagedProject', getIssuePath(error) || 'vindsikt');
+  const { alternatives: names, activeAlternativeIndex, ...metadata } = data;
+  if (activeAlternativeIndex >= names.length) {
+    throw new LayoutError('damagedProject', 'activeAlternativeIndex');
+  }
+
+  const alternatives = names.map(({ name }): ImportedAlternative => ({ name, turbines: [] }));
+  const rejectedRows: RejectedRow[] = [];
+  features.forEach((candidate, index) => {
+    const rowNumber = index + 1;
+    const { data: feature, error: featureError } = featureSchema.safeParse(candidate);
+    const alternative = feature && alternatives[feature.properties.alternativeIndex];
+    if (!feature || !alternative) {
+      const text = getIssuePath(featureError) ?? 'properties.alternativeIndex';
+      rejectedRows.push({ rowNumber, cause: 'files.causes.invalidFeature', text });
+      return;
+    }
+    const { hubHeightM, rotorDiameterM, groundElevationM, dimensionsSource } = feature.properties;
+    const [lon, lat] = feature.geometry.coordinates;
+    alternative.turbines.push({
+      rowNumber,
+      values: { lat, lon, hubHeightM, rotorDiameterM, groundElevationM, dimensionsSource },
+      assumedFields: getAssumedFields(dimensionsSource),
+      hasTotalMismatch: false,
+    });
+  });
+  return {
+    format: 'project',
+    metadata,
+    layout: { alternatives, activeAlternativeIndex, rejectedRows },
+  };
+}
