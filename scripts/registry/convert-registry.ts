@@ -1,20 +1,18 @@
-import { createHash } from 'node:crypto';
-
 import type { ProjectStatus } from '~/lib/projects/project';
 import { encodeSnapshotDimensions } from '~/lib/public-data/snapshot-dimensions';
-import type { Snapshot, SnapshotProject, SnapshotTurbine } from '~/lib/public-data/snapshot-schema';
+import type { SnapshotProject, SnapshotTurbine } from '~/lib/public-data/snapshot-schema';
 
 import { formatColumnTitles } from './columns';
 import { parseTurbine, readDate, readText, type RegistryTurbine, type SheetRow } from './parse-row';
 import { RegistryError } from './registry-error';
 import { isAppealedStatus, mapRegistryStatus } from './registry-status';
 
-const SOURCE_NAME = 'Vindbrukskollen, Länsstyrelserna';
 /** About 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
 export interface RegistryConversion {
-  snapshot: Snapshot;
+  projects: SnapshotProject[];
+  sourceDate: string;
   /** The registry status of each row that was left out because of it. */
   excludedStatuses: string[];
   /** The registry status of each row that was mapped to `unknown`. */
@@ -64,11 +62,9 @@ export function convertRegistryRows(rows: readonly SheetRow[]): RegistryConversi
   if (projects.length === 0) {
     throw new RegistryError(`None of the ${rows.length} rows is a current turbine with a position`);
   }
-  const sourceDate = findSourceDate(rows);
-  const contentHash = createHash('sha256').update(JSON.stringify(projects)).digest('hex');
-  const version = `${sourceDate}-${contentHash.slice(0, 8)}`;
   return {
-    snapshot: { version, sourceName: SOURCE_NAME, sourceDate, projects },
+    projects,
+    sourceDate: findSourceDate(rows),
     excludedStatuses,
     unknownStatuses,
     unpositionedProjects: allProjects.filter(({ turbines }) => turbines.length === 0),

@@ -6,8 +6,8 @@ import type { RegistryWorkbook } from './read-workbook';
 
 /** Describes what the conversion kept and left out. Every row is in exactly one count. */
 export function formatReport(workbook: RegistryWorkbook, conversion: RegistryConversion): string {
-  const { snapshot, excludedStatuses, unknownStatuses, unpositionedProjects } = conversion;
-  const { projects } = snapshot;
+  const { projects, sourceDate, excludedStatuses, unknownStatuses, unpositionedProjects } =
+    conversion;
   const statuses = projects.flatMap(({ status, turbines }) => turbines.map(() => status));
   const dimensionsSources = projects.flatMap(({ turbines }) =>
     turbines.map((turbine) => decodeSnapshotDimensions(turbine).dimensionsSource),
@@ -15,7 +15,7 @@ export function formatReport(workbook: RegistryWorkbook, conversion: RegistryCon
   return [
     `Read ${workbook.rows.length} rows from sheets: ${workbook.turbineSheetNames.join(', ')}`,
     `Ignored sheets without the turbine columns: ${workbook.ignoredSheetNames.join(', ') || 'none'}`,
-    `Kept ${projects.length} projects, ${statuses.length} turbines (version ${snapshot.version})`,
+    `Kept ${projects.length} projects, ${statuses.length} turbines (source date ${sourceDate})`,
     `  turbines by status: ${formatCounts(statuses)}`,
     `  turbines by dimensions source: ${formatCounts(dimensionsSources)}`,
     `  rows mapped to unknown: ${formatCounts(unknownStatuses)}`,

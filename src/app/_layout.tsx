@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { DraftProvider } from '~/components/editor/draft-provider';
 import { UserLocationProvider } from '~/components/location/user-location-provider';
 import { RootStack } from '~/components/navigation/root-stack';
+import { OfflineMapsProvider } from '~/components/offline-maps/offline-maps-provider';
+import { PublicDataProvider } from '~/components/public-data/public-data-provider';
 import { AppProviders } from '~/components/startup/app-providers';
 import { TerrainProvider } from '~/components/terrain/terrain-provider';
 
@@ -14,7 +16,11 @@ export default function AppLayout(): ReactElement {
       <UserLocationProvider>
         <TerrainProvider>
           <DraftProvider>
-            <RootStack />
+            <PublicDataProvider>
+              <OfflineMapsProvider>
+                <RootStack />
+              </OfflineMapsProvider>
+            </PublicDataProvider>
           </DraftProvider>
         </TerrainProvider>
       </UserLocationProvider>

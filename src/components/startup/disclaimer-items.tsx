@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconBadge } from '~/components/ui/icon-badge';
-import { Typography } from '~/components/ui/typography';
+import { IconParagraph } from '~/components/ui/icon-paragraph';
 
 const ITEMS = [
   { key: 'disclaimer', icon: Scale },
@@ -18,13 +17,12 @@ export function DisclaimerItems(): ReactElement {
   return (
     <View className="gap-4">
       {ITEMS.map(({ key, icon }) => (
-        <View key={key} className="flex-row gap-3">
-          <IconBadge icon={icon} />
-          <View className="flex-1 gap-0.5">
-            <Typography variant="heading">{t(`common.${key}.title`)}</Typography>
-            <Typography color="text-secondary">{t(`common.${key}.body`)}</Typography>
-          </View>
-        </View>
+        <IconParagraph
+          key={key}
+          icon={icon}
+          title={t(`common.${key}.title`)}
+          body={t(`common.${key}.body`)}
+        />
       ))}
     </View>
   );

@@ -1,6 +1,6 @@
 import { insertRows, selectValues } from '~/lib/database/bulk-statements';
 import type { Database } from '~/lib/database/schema';
-import { startTimeSlice } from '~/lib/scheduling/time-slice';
+import { createTimeSlicer } from '~/lib/terrain/time-slicer';
 
 import { type PublicDataMeta, savePublicDataMeta } from './public-data-meta';
 import { createPublicProjectRows, type ImportContext } from './public-project-rows';
@@ -24,13 +24,13 @@ export function importSnapshot(
   options: ImportOptions,
 ): Promise<PublicDataMeta> {
   return database.transaction().execute(async (transaction) => {
-    const timeSlice = startTimeSlice();
+    const slicer = createTimeSlicer();
     let importedCount = 0;
     for (const batch of splitIntoBatches(snapshot.projects)) {
       await replaceProjects(transaction, batch, options);
       importedCount += batch.length;
       options.onProgress?.(importedCount / snapshot.projects.length);
-      if (timeSlice.isExpired()) await timeSlice.yieldToEventLoop();
+      await slicer.yieldIfDue();
     }
     await deleteAbsentProjects(transaction, snapshot);
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { startTimeSlice } from '~/lib/scheduling/time-slice';
+import { createTimeSlicer } from '~/lib/terrain/time-slicer';
 
 import { SnapshotError } from './snapshot-error';
 import { MAX_INVALID_PROJECT_RATIO, MAX_SNAPSHOT_TURBINE_COUNT } from './snapshot-limits';
@@ -33,9 +33,9 @@ export async function validateSnapshot(json: unknown): Promise<ValidatedSnapshot
   let skippedProjectCount = 0;
   let turbineCount = 0;
 
-  const timeSlice = startTimeSlice();
+  const slicer = createTimeSlicer();
   for (const candidate of candidates) {
-    if (timeSlice.isExpired()) await timeSlice.yieldToEventLoop();
+    await slicer.yieldIfDue();
     turbineCount += turbineListSchema.safeParse(candidate).data?.turbines.length ?? 0;
     if (turbineCount > MAX_SNAPSHOT_TURBINE_COUNT) {
       throw new SnapshotError('tooLarge', `Turbine count exceeds ${MAX_SNAPSHOT_TURBINE_COUNT}`);

@@ -1,1 +1,115 @@
-export const info = {} as const;
+export const info = {
+  sections: {
+    dataSources: 'Data sources',
+    settings: 'Settings',
+    offlineMaps: 'Offline maps',
+    views: 'About these views',
+    otherSources: 'More data sources',
+    privacy: 'Privacy',
+    app: 'About the app',
+  },
+  sources: {
+    projects: 'Wind power projects',
+    noProjects: 'No data stored yet',
+    projectCount_one: '{{number}} project, loaded {{date}}',
+    projectCount_other: '{{number}} projects, loaded {{date}}',
+    incomplete:
+      'The data may lack projects, offshore ones in particular. An empty map does not mean that nothing is planned.',
+    map: { title: 'Map', credit: '© Mapbox, © OpenStreetMap', date: 'Live' },
+    terrain: {
+      title: 'Terrain',
+      credit:
+        'Sonny’s lidar models (sonny.4lima.de), from Lantmäteriet’s data, CC BY 4.0, resampled. Any approximate terrain: Global Map, Geospatial Information Authority of Japan.',
+      date: 'Built in',
+    },
+    towns: { title: 'Towns', credit: 'GeoNames (geonames.org), CC BY 4.0', date: 'Built in' },
+    magneticModel: {
+      title: 'Magnetic north',
+      credit: 'World Magnetic Model, NOAA and the British Geological Survey',
+      date: '2025',
+    },
+    geoidModel: { title: 'Sea level', credit: 'EGM96 geoid model, NGA and NASA', date: '1996' },
+  },
+  refresh: {
+    button: 'Refresh public data',
+    importing: 'Loading public projects…',
+    downloading: 'Downloading…',
+    saving: 'Saving…',
+    updated: 'Updated – using data from {{date}}',
+    unchanged: 'You already have the latest data.',
+    failed: 'Could not update – using data from {{date}}',
+    failedWithoutData: 'Could not update – no public data is stored yet',
+    importFailed: 'The projects that came with the app could not be loaded.',
+    skippedCount_one: '{{count}} project could not be read, and was not added or updated.',
+    skippedCount_other: '{{count}} projects could not be read, and were not added or updated.',
+    causes: {
+      urlMissing: 'This version of the app gets new data only through app updates.',
+      network: 'Check your connection and try again.',
+      timeout: 'The download took too long. Try again with a better connection.',
+      httpStatus: 'The data server reported an error. Try again later.',
+      invalidContent:
+        'The download was not readable data. If you are on a Wi-Fi that needs a login, log in and try again.',
+      tooLarge: 'The download was too large to be right. Try again later.',
+      storage: 'The data could not be saved. Free some space on the phone and try again.',
+    },
+  },
+  settings: {
+    distances: 'Distances',
+    appearance: 'Appearance',
+    language: 'Language',
+    system: 'Auto',
+    light: 'Light',
+    dark: 'Dark',
+    eyeHeight: 'Eye height',
+    eyeHeightMessage:
+      'How far above the ground you hold the phone. Raise it for a balcony or a tower.',
+    eyeHeightField: 'Height above the ground',
+    eyeHeightError: 'Enter a height from {{min}} to {{max}}.',
+  },
+  offlineMaps: {
+    save: 'Save map for offline',
+    saveHint: 'The project and {{distance}} around it',
+    saving: 'Saving map… {{percent}} %',
+    cancel: 'Cancel saving the map',
+    saved: 'Map saved for offline',
+    savedHint: '{{size}} · manage it on Info',
+    update: 'Save the map again',
+    errors: {
+      offline: 'You are offline. Connect to the internet to save the map.',
+      tooLarge: 'The turbines are too far apart to save as one map.',
+      download:
+        'Could not save the map. Check your connection and free space, or delete saved maps on Info, and try again.',
+    },
+    emptyTitle: 'No saved maps',
+    emptyBody: 'Open a project on the map and choose “Save map for offline”.',
+    unavailableTitle: 'No map in this version',
+    unavailableBody: 'Projects, editing and AR work without it, also offline.',
+    light: 'Light map',
+    dark: 'Dark map',
+    incomplete: 'Incomplete',
+    deleteLabel: 'Delete the saved map of {{title}}',
+    deleteTitle: 'Delete saved map?',
+    deleteMessage: 'The map around {{title}} will need a connection again. The project is kept.',
+    deleteFailed: 'Could not delete the map. Try again.',
+    listFailed: 'Could not read the saved maps.',
+  },
+  privacy: {
+    phone: {
+      title: 'Stays on your phone',
+      body: 'Your projects, viewpoints, settings and camera pictures stay on the phone and in its backups, unless you share them. There is no account.',
+    },
+    mapbox: {
+      title: 'What Mapbox receives',
+      body: 'Your IP address, basic device data and the map areas you view or save, which can show roughly where you are. Mapbox’s telemetry is switched off at every start.',
+    },
+    refresh: {
+      title: 'When data is refreshed',
+      body: 'The app downloads one file for all of Sweden. Its server sees your IP address, not your position.',
+    },
+  },
+  version: 'Version',
+  licenses: {
+    title: 'Open-source licences',
+    intro: 'Vindsikt is built with these packages and fonts. Tap one to read its licence.',
+  },
+} as const;
