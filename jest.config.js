@@ -13,6 +13,8 @@ const TRANSFORMED_PACKAGES = [
   'kysely',
   'supercluster',
   'kdbush',
+  'd3-polygon',
+  'react-error-boundary',
   'suncalc',
 ];
 

@@ -1,19 +1,23 @@
 import { TabList, Tabs, TabSlot, TabTrigger } from 'expo-router/ui';
 import type { ReactElement } from 'react';
 
+import { ArTabButton } from '~/components/map/ar-tab-button';
+import { MapSelectionProvider } from '~/components/map/map-selection';
 import { TAB_ROUTES, TabStrip } from '~/components/navigation/tab-strip';
 
 export default function TabNavigatorLayout(): ReactElement {
   return (
-    <Tabs style={{ flex: 1 }}>
-      <TabSlot style={{ flex: 1 }} />
-      <TabStrip arButton={null} />
-      {/* The router reads the tabs from this list, and TabStrip draws them. */}
-      <TabList style={{ display: 'none' }}>
-        {TAB_ROUTES.map(({ name, href }) => (
-          <TabTrigger key={name} name={name} href={href} />
-        ))}
-      </TabList>
-    </Tabs>
+    <MapSelectionProvider>
+      <Tabs style={{ flex: 1 }}>
+        <TabSlot style={{ flex: 1 }} />
+        <TabStrip arButton={<ArTabButton />} />
+        {/* The router reads the tabs from this list, and TabStrip draws them. */}
+        <TabList style={{ display: 'none' }}>
+          {TAB_ROUTES.map(({ name, href }) => (
+            <TabTrigger key={name} name={name} href={href} />
+          ))}
+        </TabList>
+      </Tabs>
+    </MapSelectionProvider>
   );
 }

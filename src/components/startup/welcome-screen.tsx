@@ -10,6 +10,7 @@ import { useUpdateSettings } from '~/lib/settings/use-setting';
 import { ThemeProvider } from '~/theme/theme-provider';
 
 import { DisclaimerItems } from './disclaimer-items';
+import { WelcomeIllustration } from './welcome-illustration';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function WelcomeScreen(): ReactElement {
       <StatusBar style="light" />
       <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom + 16 }}>
         <ScrollView bounces={false} contentContainerClassName="grow" tabIndex={0}>
+          <WelcomeIllustration />
           <View className="gap-5 px-5 pb-6 pt-2">
             <View className="gap-1.5">
               <Typography variant="overline" color="primary">

@@ -25,6 +25,8 @@ interface SheetProps {
   onClose: () => void;
   title: string;
   overline?: string;
+  /** Shown beside the title, such as a status tag. */
+  titleAccessory?: ReactNode;
   /** A non-modal sheet has no backdrop, so the screen behind it stays usable. */
   isModal?: boolean;
   /** The largest share of the window's height that the sheet covers. Taller content scrolls. */
@@ -58,6 +60,7 @@ function PresentedSheet({
   onClose,
   title,
   overline,
+  titleAccessory,
   isModal = true,
   maxHeightFraction = 0.86,
   children,
@@ -138,6 +141,7 @@ function PresentedSheet({
             <View className="flex-row items-center gap-3">
               <TitleBlock
                 overline={overline}
+                accessory={titleAccessory}
                 title={title}
                 titleVariant={title.length > TITLE_LENGTH_FOR_LARGE_TYPE ? 'figure' : 'title'}
               />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Typography } from './typography';
@@ -7,6 +7,8 @@ interface TitleBlockProps {
   overline?: string;
   title: string;
   titleVariant?: 'title' | 'figure';
+  /** Follows the title on its line, or wraps below it. */
+  accessory?: ReactNode;
 }
 
 /** A small uppercase line above a title. It takes the free width of a row. */
@@ -14,6 +16,7 @@ export function TitleBlock({
   overline,
   title,
   titleVariant = 'title',
+  accessory,
 }: TitleBlockProps): ReactElement {
   return (
     <View className="flex-1">
@@ -22,9 +25,12 @@ export function TitleBlock({
           {overline}
         </Typography>
       ) : null}
-      <Typography variant={titleVariant} role="heading" numberOfLines={3}>
-        {title}
-      </Typography>
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <Typography variant={titleVariant} role="heading" numberOfLines={3} className="shrink">
+          {title}
+        </Typography>
+        {accessory}
+      </View>
     </View>
   );
 }

@@ -1,3 +1,94 @@
 import type { Translation } from '../translation';
 
-export const map: Translation<'map'> = {};
+export const map: Translation<'map'> = {
+  filter: { label: 'Projekt som visas', public: 'Offentliga', own: 'Egna', both: 'Båda' },
+  offline: 'Offline – kartan kan vara ofullständig',
+  recenter: 'Visa min position',
+  projectCount_one: '{{total}} projekt',
+  projectCount_other: '{{total}} projekt',
+  noToken: {
+    title: 'Kartan är inte tillgänglig',
+    body: 'Den här versionen saknar Mapbox-nyckel. Sökning, koordinater och AR fungerar ändå.',
+  },
+  statusFilter: {
+    overline: 'Offentliga projekt',
+    title: 'Filtrera på status',
+    legend:
+      'Fyllda markörer är planerade eller beviljade. Ofyllda är uppförda, avslagna eller okända. Dina egna projekt är blå.',
+  },
+  search: {
+    open: 'Sök projekt',
+    overline: 'Hela Sverige',
+    title: 'Sök',
+    field: 'Projekt eller kommun',
+    emptyTitle: 'Hitta ett projekt',
+    emptyBody: 'Skriv namnet på ett projekt eller en kommun. Sökningen fungerar utan täckning.',
+    noMatchTitle: 'Inget projekt hittades',
+    noMatchBody:
+      'Prova kommunen eller en del av namnet. Registret kan sakna projekt, särskilt till havs.',
+  },
+  nearest: {
+    mayHaveMore: 'Kan ha fler verk, på andra platser',
+    noOwnProjects: 'Tryck länge på kartan för att placera ditt första verk.',
+    noProjects: 'Inget planerat eller beviljat projekt matchar filtret.',
+    importFailed: 'De offentliga projekten kunde inte läsas in.',
+  },
+  location: {
+    title: 'Vad planeras nära dig?',
+    undetermined: 'Tillåt platsåtkomst för att se avstånd.',
+    denied: 'Tillåt platsåtkomst för att se avstånd.',
+    blocked: 'Vindsikt saknar platsåtkomst. Tryck för att öppna inställningar.',
+    servicesDisabled: 'Slå på platstjänster i telefonen och tryck sedan här.',
+    locating: 'Söker din position…',
+  },
+  choice: { overline: 'Flera projekt här', title: 'Välj ett' },
+  point: {
+    overline: 'Punkt på kartan',
+    newProject: 'Nytt projekt här',
+    viewFromHere: 'Visa {{name}} härifrån',
+  },
+  arButton: {
+    label: 'Visa det valda eller närmaste projektet i AR',
+    noProjectTitle: 'Inget projekt att visa',
+    noProjectBody:
+      'Välj ett projekt på kartan, eller tryck länge på kartan för att placera ett verk.',
+  },
+  picker: {
+    overline: 'Välj på kartan',
+    hint: 'Tryck på kartan eller skriv koordinater.',
+    field: 'Koordinater',
+    confirm: 'Använd punkten',
+  },
+  sheet: {
+    source: { public: 'Offentligt register', own: 'Eget projekt' },
+    appealed: 'Överklagat',
+    appealedNote: 'Beslutet har överklagats och kan ändras.',
+    turbines: 'Verk',
+    maxTip: 'Totalhöjd',
+    nearest: 'Närmast',
+    fromYou: 'Från dig',
+    wind: 'Vanligaste vind',
+    windFrom: 'Från {{direction}}',
+    noWind: 'Inga vinddata',
+    unpositioned_one: 'Ytterligare {{count}} verk är registrerat utan position och ritas inte',
+    unpositioned_other: 'Ytterligare {{count}} verk är registrerade utan position och ritas inte',
+    noTurbines: 'Alternativet har inga verk ännu. Redigera projektet för att placera ett.',
+    alternatives: 'Alternativ',
+    edit: 'Redigera',
+    sameArea: 'I samma område',
+    otherPart: {
+      planned_one: 'Även {{count}} planerat',
+      planned_other: 'Även {{count}} planerade',
+      permitted_one: 'Även {{count}} beviljat',
+      permitted_other: 'Även {{count}} beviljade',
+      rejected_one: 'Även {{count}} avslaget',
+      rejected_other: 'Även {{count}} avslagna',
+      built_one: 'Även {{count}} uppfört',
+      built_other: 'Även {{count}} uppförda',
+      unknown_one: 'Även {{count}} med okänd status',
+      unknown_other: 'Även {{count}} med okänd status',
+    },
+    dataDate: 'Uppgifter från {{source}}, {{date}}',
+    editedDate: 'Senast ändrat {{date}}',
+  },
+};
