@@ -11,6 +11,9 @@ const COPYRIGHT_LINE_PATTERN = /^[\s#*>]*(?:Copyright (?:\([cC]\)|©|\d{4}|[A-Z]
 const APACHE_APPENDIX_PATTERN = /APPENDIX: How to apply[^]*/;
 const FONT_PACKAGE_PREFIX = '@expo-google-fonts/';
 
+/** Packages whose manifest has no `license`, identified from their licence files. */
+const UNDECLARED_LICENSES: Record<string, string> = { suncalc: 'BSD-2-Clause' };
+
 interface PackageManifest {
   name: string;
   license?: string;
@@ -49,8 +52,13 @@ function findTerms(packages: readonly LicensedPackage[], license: string): strin
 
 function readPackage(directory: string): LicensedPackage {
   const manifestText = readFileSync(path.join(directory, 'package.json'), 'utf8');
-  const { name, license, author } = JSON.parse(manifestText) as PackageManifest;
-  if (!license) throw new Error(`${directory}/package.json has no license field`);
+  const {
+    name,
+    author,
+    license = UNDECLARED_LICENSES[name],
+  } = JSON.parse(manifestText) as PackageManifest;
+  if (!license)
+    throw new Error(`${directory}/package.json has no license; add it to UNDECLARED_LICENSES`);
 
   // A font package's own licence covers its code. The font files have another.
   const isFont = name.startsWith(FONT_PACKAGE_PREFIX);

@@ -57,7 +57,7 @@ function RefreshStatus(): ReactElement | null {
   const formatter = useFormatter();
   const { sourceDate } = usePublicDataStatus();
   const refreshState = usePublicData((state) => state.refreshState);
-  const date = sourceDate && formatter.formatDate(sourceDate);
+  const date = sourceDate ? formatter.formatDate(sourceDate) : '';
 
   switch (refreshState.phase) {
     case 'idle':
@@ -75,14 +75,9 @@ function RefreshStatus(): ReactElement | null {
       );
     }
     case 'updated':
+      return <Notice tone="success" message={t('info.refresh.updated', { date })} />;
     case 'unchanged':
-      return (
-        <Notice
-          tone="success"
-          message={t(`info.refresh.${refreshState.phase}`, { date })}
-          testID="refresh-succeeded"
-        />
-      );
+      return <Notice tone="success" message={t('info.refresh.unchanged')} />;
     case 'failed':
       return (
         <View className="gap-2" testID="refresh-failed">
