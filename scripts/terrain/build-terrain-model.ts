@@ -9,8 +9,8 @@ import {
   type TileAddress,
   TILES_PER_DEGREE,
 } from '~/lib/terrain/terrain-grid';
-import { encodeTile } from '~/lib/terrain/tile-codec';
 
+import { encodeTile } from './encode-tile';
 import { isHgtFileName, parseHgtFileName, readHgtFile } from './hgt-file';
 import { resampleTile } from './resample-tile';
 import { isTileNearSweden } from './sweden-extent';

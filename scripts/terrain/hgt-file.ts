@@ -61,13 +61,15 @@ export async function readHgtFile(path: string): Promise<HgtGrid> {
   const elevationsM = new Int16Array(sideSampleCount ** 2);
   for (let index = 0; index < elevationsM.length; index++) {
     const elevationM = view.getInt16(2 * index);
-    const isVoid = elevationM === NO_DATA;
-    if (!isVoid && (elevationM < MIN_ELEVATION_M || elevationM > MAX_ELEVATION_M)) {
+    if (elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M) {
+      elevationsM[index] = elevationM < MIN_LAND_ELEVATION_M ? 0 : elevationM;
+    } else if (elevationM === NO_DATA) {
+      elevationsM[index] = elevationM;
+    } else {
       throw new Error(
         `${path}: sample ${index} is ${elevationM} m; expected big-endian metres, with ${NO_DATA} for no data`,
       );
     }
-    elevationsM[index] = !isVoid && elevationM < MIN_LAND_ELEVATION_M ? 0 : elevationM;
   }
   const resolutionM = METERS_PER_LATITUDE_DEGREE / (sideSampleCount - 1);
   return { southWest, sideSampleCount, resolutionM, elevationsM };

@@ -13,6 +13,9 @@ import {
 
 import type { HgtGrid } from './hgt-file';
 
+/** A local copy, since each read of an imported binding can be a getter call. */
+const VOID_VALUE = NO_DATA;
+
 /** Interpolates bilinearly. A void among the samples that have any weight gives `NO_DATA`. */
 function interpolateSource(grid: HgtGrid, row: number, column: number): number {
   const { elevationsM, sideSampleCount } = grid;
@@ -24,7 +27,7 @@ function interpolateSource(grid: HgtGrid, row: number, column: number): number {
   const northEastM = elevationsM[northRow * sideSampleCount + eastColumn]!;
   const southWestM = elevationsM[southRow * sideSampleCount + westColumn]!;
   const southEastM = elevationsM[southRow * sideSampleCount + eastColumn]!;
-  if (Math.min(northWestM, northEastM, southWestM, southEastM) === NO_DATA) return NO_DATA;
+  if (Math.min(northWestM, northEastM, southWestM, southEastM) === VOID_VALUE) return VOID_VALUE;
   const northM = northWestM + (northEastM - northWestM) * (column - westColumn);
   const southM = southWestM + (southEastM - southWestM) * (column - westColumn);
   return Math.round(northM + (southM - northM) * (row - northRow));
@@ -36,18 +39,19 @@ export function resampleTile(grid: HgtGrid, address: TileAddress): TerrainTile |
   const firstRow = address.tileRow * TILE_CELL_ROW_COUNT - grid.southWest.lat * ROWS_PER_DEGREE;
   const firstColumn =
     address.tileColumn * TILE_CELL_COLUMN_COUNT - grid.southWest.lon * COLUMNS_PER_DEGREE;
+  const sourceRows = Array.from(
+    { length: TILE_ROW_COUNT },
+    (_, row) => ((ROWS_PER_DEGREE - firstRow - row) * sideCellCount) / ROWS_PER_DEGREE,
+  );
+  const sourceColumns = Array.from(
+    { length: TILE_COLUMN_COUNT },
+    (_, column) => ((firstColumn + column) * sideCellCount) / COLUMNS_PER_DEGREE,
+  );
   const elevationsM = new Int16Array(TILE_SAMPLE_COUNT);
-  for (let row = 0; row < TILE_ROW_COUNT; row++) {
-    const sourceRow = ((ROWS_PER_DEGREE - firstRow - row) * sideCellCount) / ROWS_PER_DEGREE;
-    for (let column = 0; column < TILE_COLUMN_COUNT; column++) {
-      const sourceColumn = ((firstColumn + column) * sideCellCount) / COLUMNS_PER_DEGREE;
-      elevationsM[row * TILE_COLUMN_COUNT + column] = interpolateSource(
-        grid,
-        sourceRow,
-        sourceColumn,
-      );
-    }
+  let index = 0;
+  for (const row of sourceRows) {
+    for (const column of sourceColumns) elevationsM[index++] = interpolateSource(grid, row, column);
   }
-  if (elevationsM.every((elevationM) => elevationM === NO_DATA)) return null;
+  if (elevationsM.every((elevationM) => elevationM === VOID_VALUE)) return null;
   return { elevationsM, sourceResolutionM: grid.resolutionM };
 }

@@ -26,7 +26,7 @@ interface ObservedProfile {
 
 /** Pass a fix with its `accuracyM`: a move of less than that recomputes nothing. */
 export function useHorizonProfile(measuredPosition: MeasuredPosition | null): HorizonProfileState {
-  const eyeHeightM = useSetting('eyeHeightM');
+  const eyeHeightM = useSetting((settings) => settings.eyeHeightM);
   const position = useStablePosition(measuredPosition);
   const { area, isLoading: isLoadingArea } = useTerrainArea(position);
   const groundElevationM = position && area?.getElevationM(position);

@@ -50,8 +50,7 @@ export function traceSightLine(
     ? 'approximate'
     : 'detailed';
   if (maxSlope === -Infinity) {
-    const hasTerrain = area.getElevationM(target) !== null && !hasGaps;
-    return { occludedHeightM: 0, quality: hasTerrain ? quality : 'none', hasGaps };
+    return { occludedHeightM: 0, quality: hasGaps ? 'none' : quality, hasGaps };
   }
   const grazingElevationM =
     observer.eyeElevationM + maxSlope * distanceM + getCurvatureDropM(distanceM);

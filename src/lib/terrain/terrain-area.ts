@@ -19,6 +19,9 @@ export type TerrainQuality = 'detailed' | 'approximate' | 'none';
 
 const MAX_DETAILED_RESOLUTION_M = 100;
 
+/** A local copy, since each read of an imported binding can be a getter call. */
+const VOID_VALUE = NO_DATA;
+
 /** A rectangle of tiles, joined into one grid so that a sight line needs no tile lookups. */
 export class TerrainArea {
   readonly range: TileRange;
@@ -70,8 +73,8 @@ export class TerrainArea {
     const southEastM = elevationsM[index + 1]!;
     const northWestM = elevationsM[index + columnCount]!;
     const northEastM = elevationsM[index + columnCount + 1]!;
-    if (southWestM === NO_DATA || southEastM === NO_DATA) return null;
-    if (northWestM === NO_DATA || northEastM === NO_DATA) return null;
+    if (southWestM === VOID_VALUE || southEastM === VOID_VALUE) return null;
+    if (northWestM === VOID_VALUE || northEastM === VOID_VALUE) return null;
     const eastWeight = column - westColumn;
     const southM = southWestM + (southEastM - southWestM) * eastWeight;
     const northM = northWestM + (northEastM - northWestM) * eastWeight;

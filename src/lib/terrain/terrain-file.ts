@@ -3,14 +3,14 @@ import { buf as computeCrc32 } from 'crc-32';
 import type { ByteReader } from '~/services/storage';
 
 import { getTileIndex, type TerrainTile, type TileAddress, type TileRange } from './terrain-grid';
-import { decodeTile, MAX_TILE_BYTE_COUNT } from './tile-codec';
+import { decodeTile, MAX_TILE_BYTE_COUNT } from './tile-format';
 
 /*
  * The layout of terrain.bin, all little-endian:
  *   header  "VSTM", uint16 version, int16 first tile row and column, uint16 tile row and column
  *           counts, int32 CRC-32 of the preceding bytes
  *   index   for each tile of that range: uint32 offset, uint32 byte count, int32 CRC-32
- *   tiles   the output of encodeTile. A byte count of 0 in the index means that there is no tile.
+ *   tiles   see tile-format.ts. A byte count of 0 in the index means that there is no tile.
  */
 const MAGIC_NUMBER = 0x4d545356;
 const FORMAT_VERSION = 1;
