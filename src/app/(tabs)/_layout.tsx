@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ArTabButton } from '~/components/map/ar-tab-button';
 import { MapSelectionProvider } from '~/components/map/map-selection';
+import { DraftRecoveryDialog } from '~/components/editor/draft-recovery';
 import { TAB_ROUTES, TabStrip } from '~/components/navigation/tab-strip';
 
 export default function TabNavigatorLayout(): ReactElement {
@@ -11,6 +12,7 @@ export default function TabNavigatorLayout(): ReactElement {
       <Tabs style={{ flex: 1 }}>
         <TabSlot style={{ flex: 1 }} />
         <TabStrip arButton={<ArTabButton />} />
+        <DraftRecoveryDialog />
         {/* The router reads the tabs from this list, and TabStrip draws them. */}
         <TabList style={{ display: 'none' }}>
           {TAB_ROUTES.map(({ name, href }) => (

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import type { Position } from '~/lib/geo/position';
 import type { TurbineValues } from '~/lib/projects/create-project';
 import {
@@ -41,7 +43,7 @@ export function canAddAlternative(project: Project): boolean {
   return project.alternatives.length < MAX_ALTERNATIVE_COUNT;
 }
 
-export function getTurbineSize({
+function getTurbineSize({
   hubHeightM,
   rotorDiameterM,
   dimensionsSource,
@@ -58,7 +60,7 @@ export function getNextTurbineSize(project: Project): TurbineSize {
   return size.dimensionsSource === 'registered' ? { ...size, dimensionsSource: 'entered' } : size;
 }
 
-export function addTurbine(project: Project, turbine: Turbine): Project {
+function addTurbine(project: Project, turbine: Turbine): Project {
   if (!canAddTurbine(project)) return project;
   return setTurbines(project, [...getAlternative(project).turbines, turbine]);
 }
@@ -73,7 +75,7 @@ export function addTurbineAt(project: Project, id: string, { lat, lon }: Positio
   });
 }
 
-export function updateTurbine(
+function updateTurbine(
   project: Project,
   turbineId: string,
   changes: Partial<TurbineValues>,
@@ -84,6 +86,13 @@ export function updateTurbine(
       turbine.id === turbineId ? { ...turbine, ...changes } : turbine,
     ),
   );
+}
+
+/** Replaces the turbine with the same id, else adds it. Equal values leave the project unchanged. */
+export function putTurbine(project: Project, turbine: Turbine): Project {
+  const existing = getAlternative(project).turbines.find(({ id }) => id === turbine.id);
+  if (!existing) return addTurbine(project, turbine);
+  return shallow(existing, turbine) ? project : updateTurbine(project, turbine.id, turbine);
 }
 
 /** A stored ground elevation describes the old position, so the terrain model takes over. */

@@ -1,4 +1,5 @@
 import { parseCoordinatePair } from '~/lib/coordinates/parse-coordinates';
+import { getDistanceM } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
 import type { TurbineValues } from '~/lib/projects/create-project';
 import type { TurbineDimensions } from '~/lib/projects/project';
@@ -11,6 +12,8 @@ export type InitialTurbine = TurbineValues | TurbineSize;
 
 /** Six decimals of a degree are about 0.1 m. */
 const FIELD_DECIMAL_COUNT = 6;
+/** A smaller move is a correction of the coordinates, which leaves the ground as it was. */
+const MAX_SAME_GROUND_DISTANCE_M = 10;
 
 function roundForField(value: number): number {
   return Number(value.toFixed(FIELD_DECIMAL_COUNT));
@@ -87,4 +90,15 @@ export function findPastedPair(previousText: string, text: string): Position | n
   return (
     parseCoordinatePair(text).value ?? parseCoordinatePair(text.replace(previousText, '')).value
   );
+}
+
+/** Whether the turbine has been moved while the field still holds its old ground elevation. */
+export function isElevationStale(
+  initial: InitialTurbine,
+  position: Position,
+  elevationText: string,
+): boolean {
+  if (!('lat' in initial) || initial.groundElevationM === null) return false;
+  const isMoved = getDistanceM(initial, position) > MAX_SAME_GROUND_DISTANCE_M;
+  return isMoved && elevationText === formatFieldNumber(initial.groundElevationM);
 }

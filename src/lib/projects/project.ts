@@ -81,6 +81,10 @@ export function getTipHeightM({ hubHeightM, rotorDiameterM }: TurbineDimensions)
   return hubHeightM + rotorDiameterM / 2;
 }
 
+export function isSizeAssumed({ dimensionsSource }: Pick<Turbine, 'dimensionsSource'>): boolean {
+  return dimensionsSource === 'derived' || dimensionsSource === 'default';
+}
+
 /** Returns null when `turbines` is empty. */
 export function getMaxTipHeightM(turbines: readonly TurbineDimensions[]): number | null {
   return turbines.length === 0 ? null : Math.max(...turbines.map(getTipHeightM));

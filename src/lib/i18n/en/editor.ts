@@ -20,6 +20,7 @@ export const editor = {
   exportProjectHint: 'GeoJSON with every alternative',
 
   alternativesHeading: 'Alternatives',
+  alternative: 'Alternative',
   alternativeName: 'Alternative {{letter}}',
   alternativeNameLabel: 'Name of the alternative',
   addAlternative: 'Add alternative',
@@ -54,7 +55,7 @@ export const editor = {
   turbineTitle: 'Turbine {{number}}',
   tipSummary: 'Tip {{height}}',
   sizeSummary: 'Hub {{hub}} · rotor {{rotor}}',
-  assumed: 'Assumed',
+  assumed: 'assumed',
   needsCorrection: 'Needs correction',
   correctionNotice_one: '{{count}} turbine needs correction before you can save.',
   correctionNotice_other: '{{count}} turbines need correction before you can save.',

@@ -1,5 +1,5 @@
 export const projects = {
-  eyebrow: 'On this phone',
+  overline: 'On this phone',
   newProject: 'New project',
   importLayout: 'Import a layout',
   emptyTitle: 'Plan your own layout',

@@ -22,6 +22,7 @@ export const editor: Translation<'editor'> = {
   exportProjectHint: 'GeoJSON med alla alternativ',
 
   alternativesHeading: 'Alternativ',
+  alternative: 'Alternativ',
   alternativeName: 'Alternativ {{letter}}',
   alternativeNameLabel: 'Alternativets namn',
   addAlternative: 'Nytt alternativ',
@@ -56,7 +57,7 @@ export const editor: Translation<'editor'> = {
   turbineTitle: 'Verk {{number}}',
   tipSummary: 'Totalhöjd {{height}}',
   sizeSummary: 'Nav {{hub}} · rotor {{rotor}}',
-  assumed: 'Antaget',
+  assumed: 'antaget',
   needsCorrection: 'Behöver rättas',
   correctionNotice_one: '{{count}} verk behöver rättas innan du kan spara.',
   correctionNotice_other: '{{count}} verk behöver rättas innan du kan spara.',

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const projects: Translation<'projects'> = {
-  eyebrow: 'I den här telefonen',
+  overline: 'I den här telefonen',
   newProject: 'Nytt projekt',
   importLayout: 'Importera en layout',
   emptyTitle: 'Planera en egen layout',

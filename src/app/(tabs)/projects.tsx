@@ -1,0 +1,1 @@
+export { MyProjectsScreen as default } from '~/components/projects/my-projects-screen';

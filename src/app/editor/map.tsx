@@ -1,0 +1,1 @@
+export { LayoutMapScreen as default } from '~/components/editor/layout-map-screen';
