@@ -16,6 +16,8 @@ export interface Placement {
   bearingDeg: number;
   sinBearing: number;
   cosBearing: number;
+  /** The point's ground above the observer's. */
+  riseM: number;
   /** The height of the point above the eye's horizontal plane, after the curvature drop. */
   baseHeightM: number;
 }
@@ -40,6 +42,7 @@ export function createPlacement(
     bearingDeg,
     sinBearing: Math.sin(bearingDeg * RADIANS_PER_DEGREE),
     cosBearing: Math.cos(bearingDeg * RADIANS_PER_DEGREE),
+    riseM,
     baseHeightM: riseM - getCurvatureDropM(distanceM) - eye.eyeHeightM,
   };
 }

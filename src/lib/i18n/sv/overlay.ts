@@ -1,3 +1,65 @@
 import type { Translation } from '../translation';
 
-export const overlay: Translation<'overlay'> = {};
+export const overlay: Translation<'overlay'> = {
+  facing: 'Riktning {{bearing}}',
+  turbineName: 'Verk {{number}}',
+  visibility: {
+    full: 'Helt synligt',
+    partial: 'Delvis synligt',
+    bladesOnly: 'Bara bladen',
+    hidden: 'Skymt',
+    outOfRange: 'Utom synhåll',
+  },
+  terrainLimits: {
+    detailed: 'Terrängen är medräknad. Träd och byggnader ingår inte och kan skymma mer.',
+    approximate:
+      'Ungefärlig terräng: höjderna är bara grovt kända här. Träd och byggnader ingår inte.',
+    none: 'Här saknas terrängdata, så inget skärs av. Höjder, träd och byggnader kan skymma verk.',
+  },
+  description: {
+    inView_one: '{{count}} verk i bild, {{distance}} bort och {{height}} högt.',
+    inView_other:
+      '{{count}} verk i bild. Det närmaste står {{distance}} bort och är {{height}} högt.',
+    noneInView: 'Inget av projektets verk är i bild.',
+    hidden_one: '{{count}} är skymt av terrängen.',
+    hidden_other: '{{count}} är skymda av terrängen.',
+    nearby_one: '{{count}} verk från ett annat projekt är i bild.',
+    nearby_other: '{{count}} verk från andra projekt är i bild.',
+    left: '{{turbines}} till vänster.',
+    right: '{{turbines}} till höger.',
+    up: '{{turbines}} högre upp.',
+    down: '{{turbines}} längre ned.',
+  },
+  list: {
+    title: 'Vindkraftverk',
+    empty: 'Det här alternativet har inga verk än. Lägg till verk när du redigerar projektet.',
+    visibleCount: '{{visible}} av {{total}} syns härifrån',
+    nearby: 'Andra planerade och beviljade · {{total}}',
+    built: 'Redan uppförda · {{total}}',
+    showMore: 'Visa fler ({{remaining}} kvar)',
+    nearbySwitch: 'Närliggande projekt',
+    nearbySwitchHint: 'Inom 40 km: planerade och beviljade i gult, uppförda som lila markörer',
+    outlineSwitch: 'Kontur för skymda delar',
+    outlineSwitchHint: 'Visar svagt det som terrängen skymmer',
+  },
+  details: {
+    allTurbines: 'Alla verk',
+    distance: 'Avstånd',
+    direction: 'Riktning',
+    tipHeight: 'Totalhöjd',
+    occludedHeight: 'Skymt av terräng',
+    lowest: 'De nedersta {{height}}',
+    hubHeight: 'Navhöjd',
+    rotorDiameter: 'Rotordiameter',
+    relativeDistance: 'Avstånd från dig',
+    tipHeights: '{{ratio}} × totalhöjden',
+    groundElevation: 'Markhöjd',
+    aboveSeaLevel: '{{height}} m över havet',
+    relativeElevation: 'Jämfört med dig',
+    higher: '{{height}} högre',
+    lower: '{{height}} lägre',
+    level: 'Samma nivå',
+    nearestTown: 'Närmaste tätort',
+    municipality: 'Kommun',
+  },
+};

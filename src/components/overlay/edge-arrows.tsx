@@ -1,0 +1,80 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Typography } from '~/components/ui/typography';
+import { EDGE_SIDES, type EdgeSide } from '~/lib/overlay/view-summary';
+import type { Viewport } from '~/lib/projection/viewport';
+
+import { OVERLAY_PALETTE, PANEL_COLOR } from './overlay-colors';
+
+const ICONS = { left: ChevronLeft, right: ChevronRight, up: ChevronUp, down: ChevronDown };
+
+/** The share of the screen's height, around its centre, that the controls leave free. */
+const FREE_HEIGHT_SHARE = 0.5;
+
+/** The side arrows sit below the horizon of a level camera, where they cover no turbine. */
+const SIDE_STYLES: Record<EdgeSide, ViewStyle> = {
+  left: { left: 0, top: '64%' },
+  right: { right: 0, top: '64%', flexDirection: 'row-reverse' },
+  up: { top: '14%', alignSelf: 'center' },
+  down: { bottom: 0, alignSelf: 'center' },
+};
+
+interface EdgeArrowsProps {
+  counts: Record<EdgeSide, number>;
+  viewport: Viewport;
+  rollDeg: number;
+}
+
+/** One arrow for each side that has turbines beyond it, turned to the nearest quarter of the roll. */
+export function EdgeArrows({ counts, viewport, rollDeg }: EdgeArrowsProps): ReactElement {
+  const { t } = useTranslation();
+  const quarterTurnCount = Math.round(rollDeg / 90);
+  const freeWidth = viewport.width - 20;
+  const freeHeight = viewport.height * FREE_HEIGHT_SHARE;
+  const [width, height] =
+    quarterTurnCount % 2 === 0 ? [freeWidth, freeHeight] : [freeHeight, freeWidth];
+  const frame = {
+    width,
+    height,
+    left: (viewport.width - width) / 2,
+    top: (viewport.height - height) / 2,
+    transform: [{ rotate: `${-90 * quarterTurnCount}deg` }],
+  };
+  return (
+    <View aria-hidden style={[styles.frame, frame]}>
+      {EDGE_SIDES.filter((side) => counts[side] > 0).map((side) => {
+        const Icon = ICONS[side];
+        return (
+          <View key={side} testID={`edge-arrow-${side}`} style={[styles.arrow, SIDE_STYLES[side]]}>
+            <Icon size={18} strokeWidth={2.5} color={OVERLAY_PALETTE['text-primary']} />
+            <Typography variant="compact" style={styles.count}>
+              {t('common.turbineCount', { count: counts[side] })}
+            </Typography>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', pointerEvents: 'none' },
+  arrow: {
+    position: 'absolute',
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    borderRadius: 22,
+    borderWidth: 1,
+    borderColor: OVERLAY_PALETTE.border,
+    backgroundColor: PANEL_COLOR,
+  },
+  count: { paddingHorizontal: 4, color: OVERLAY_PALETTE['text-primary'] },
+});

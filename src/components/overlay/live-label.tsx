@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import Animated, {
+  type DerivedValue,
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
+
+import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
+import { getLabelTransform, type PlacedLabel } from '~/lib/overlay/label-layout';
+import type { CameraMatrix } from '~/lib/projection/camera';
+import type { Viewport } from '~/lib/projection/viewport';
+
+import { TurbineLabel } from './turbine-label';
+
+const MIN_TOUCH_TARGET_PX = 44;
+
+interface LiveLabelProps {
+  label: PlacedLabel;
+  camera: DerivedValue<CameraMatrix>;
+  orientation: SharedValue<CameraOrientation>;
+  viewport: Viewport;
+  isSelected: boolean;
+  onPress: (turbineId: string) => void;
+}
+
+/** A label that follows its turbine. Screen readers get the same facts from the turbine list. */
+export const LiveLabel = memo(function LiveLabel({
+  label,
+  camera,
+  orientation,
+  viewport,
+  isSelected,
+  onPress,
+}: LiveLabelProps): ReactElement {
+  // The worklet captures these, and not the label, whose turbine refers to a whole project.
+  const { direction, widthPx, heightPx } = label;
+  const transform = useDerivedValue(() =>
+    getLabelTransform(direction, widthPx / 2, camera.get(), orientation.get().rollDeg, viewport),
+  );
+  const animatedStyle = useAnimatedStyle(() => {
+    const onScreenTransform = transform.get();
+    return {
+      opacity: onScreenTransform ? 1 : 0,
+      transform: onScreenTransform ?? [{ translateX: -widthPx }],
+    };
+  });
+  return (
+    <Animated.View
+      aria-hidden
+      style={[{ position: 'absolute', left: -widthPx / 2, top: -heightPx / 2 }, animatedStyle]}
+    >
+      <Pressable
+        tabIndex={-1}
+        hitSlop={(MIN_TOUCH_TARGET_PX - heightPx) / 2}
+        onPress={() => onPress(label.sceneTurbine.turbine.id)}
+        className="active:opacity-60"
+      >
+        <TurbineLabel label={label} isSelected={isSelected} />
+      </Pressable>
+    </Animated.View>
+  );
+});

@@ -1,0 +1,66 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { useFormatter } from '~/lib/i18n/use-formatter';
+import type { PlacedLabel } from '~/lib/overlay/label-layout';
+import { MAX_FONT_SCALE } from '~/theme/fonts';
+
+import { OVERLAY_PALETTE, PANEL_COLOR, ROLE_COLORS } from './overlay-colors';
+
+const STEM_GAP_PX = 3;
+
+interface TurbineLabelProps {
+  label: PlacedLabel;
+  isSelected?: boolean;
+}
+
+/** A turbine's distance and tip height, in a box of the laid-out size with a stem below it. */
+export function TurbineLabel({ label, isSelected = false }: TurbineLabelProps): ReactElement {
+  const { formatDistance, formatHeight } = useFormatter();
+  const { sceneTurbine, widthPx, heightPx, stemLengthPx } = label;
+  const { turbine, role, visibility, distanceM, tipHeightM } = sceneTurbine;
+  const roleColor = role === 'viewed' ? null : ROLE_COLORS[role];
+  const borderColor = isSelected ? OVERLAY_PALETTE.primary : (roleColor ?? OVERLAY_PALETTE.border);
+  return (
+    <View
+      testID={`turbine-label-${turbine.id}`}
+      style={[styles.box, { width: widthPx, height: heightPx, borderColor }]}
+    >
+      {visibility === 'hidden' && <EyeOff size={12} color={OVERLAY_PALETTE['text-secondary']} />}
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} style={styles.text}>
+        <Text style={[styles.distance, roleColor !== null && { color: roleColor }]}>
+          {formatDistance(distanceM)}
+        </Text>
+        {' · '}
+        <Text>{formatHeight(Math.round(tipHeightM))}</Text>
+      </Text>
+      <View
+        style={[
+          styles.stem,
+          { left: widthPx / 2 - 1.5, top: heightPx - 1, height: stemLengthPx - STEM_GAP_PX },
+          isSelected && { backgroundColor: OVERLAY_PALETTE.primary },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    borderRadius: 10,
+    borderWidth: 1,
+    backgroundColor: PANEL_COLOR,
+  },
+  text: {
+    fontFamily: 'ChakraPetch_600SemiBold',
+    fontSize: 12,
+    color: OVERLAY_PALETTE['text-secondary'],
+  },
+  distance: { fontFamily: 'ChakraPetch_700Bold', color: OVERLAY_PALETTE['text-primary'] },
+  stem: { position: 'absolute', width: 1, backgroundColor: '#FFFFFFB3', pointerEvents: 'none' },
+});

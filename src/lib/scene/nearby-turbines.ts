@@ -1,0 +1,66 @@
+import type { Database } from '~/lib/database/schema';
+import { RADIANS_PER_DEGREE } from '~/lib/geo/angles';
+import { EARTH_RADIUS_M, getDistanceM } from '~/lib/geo/great-circle';
+import type { Position } from '~/lib/geo/position';
+import type { Eye } from '~/lib/projection/placement';
+import type { TerrainArea } from '~/lib/terrain/terrain-area';
+import { createTimeSlicer } from '~/lib/terrain/time-slicer';
+
+import { placeTurbine, type ProjectTurbine } from './place-turbine';
+import { compareDistances, MAX_VIEW_DISTANCE_M, type SceneTurbine } from './scene';
+
+const RANGE_LAT_DEG = MAX_VIEW_DISTANCE_M / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
+
+/** Lists the planned, permitted and built public turbines within the view range of `center`. */
+export async function listNearbyTurbines(
+  database: Database,
+  center: Position,
+): Promise<ProjectTurbine[]> {
+  const polewardLatDeg = Math.min(89.9, Math.abs(center.lat) + RANGE_LAT_DEG);
+  const rangeLonDeg = RANGE_LAT_DEG / Math.cos(polewardLatDeg * RADIANS_PER_DEGREE);
+  const rows = await database
+    .selectFrom('turbine')
+    .innerJoin('alternative', 'alternative.id', 'turbine.alternativeId')
+    .innerJoin('project', 'project.id', 'alternative.projectId')
+    .select([
+      'turbine.id',
+      'lat',
+      'lon',
+      'hubHeightM',
+      'rotorDiameterM',
+      'groundElevationM',
+      'dimensionsSource',
+    ])
+    .select(['turbine.order', 'projectId', 'project.name', 'status', 'municipality'])
+    .where('source', '=', 'public')
+    .where('status', 'in', ['planned', 'permitted', 'built'])
+    .where((builder) =>
+      builder.between('lat', center.lat - RANGE_LAT_DEG, center.lat + RANGE_LAT_DEG),
+    )
+    .where((builder) => builder.between('lon', center.lon - rangeLonDeg, center.lon + rangeLonDeg))
+    .execute();
+  return rows
+    .filter((row) => getDistanceM(center, row) <= MAX_VIEW_DISTANCE_M)
+    .map(({ order, projectId, name, status, municipality, ...turbine }) => ({
+      turbine,
+      number: order + 1,
+      project: { id: projectId, name, source: 'public', status, municipality },
+      role: status === 'built' ? 'built' : 'nearby',
+    }));
+}
+
+/** Places hundreds of turbines in slices, and returns them nearest first. */
+export async function placeTurbinesInSlices(
+  projectTurbines: readonly ProjectTurbine[],
+  eye: Eye,
+  area: TerrainArea | null,
+  signal?: AbortSignal,
+): Promise<SceneTurbine[]> {
+  const timeSlicer = createTimeSlicer(signal);
+  const sceneTurbines: SceneTurbine[] = [];
+  for (const projectTurbine of projectTurbines) {
+    sceneTurbines.push(placeTurbine(projectTurbine, eye, area));
+    await timeSlicer.yieldIfDue();
+  }
+  return sceneTurbines.sort(compareDistances);
+}
