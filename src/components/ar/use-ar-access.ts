@@ -12,16 +12,16 @@ export interface ArAccess {
 }
 
 interface ArAccessResult {
-  /** Null until it has been read since the screen last became visible. */
-  currentAccess: ArAccess | null;
-  /** The newest known value, which stays while the screen is hidden. */
-  lastAccess: ArAccess | null;
+  /** The newest known value, and null before the first read. */
+  access: ArAccess | null;
+  /** Whether the screen is visible and `access` has been read since it became so. */
+  isCurrent: boolean;
   /** Shows the system's dialog. Nothing else here does, so a dialog cannot loop. */
   requestPermission: (name: ArPermission) => Promise<void>;
 }
 
-export function isAccessComplete({ statuses, hasMotionSensors }: ArAccess): boolean {
-  return hasMotionSensors && AR_PERMISSIONS.every((name) => statuses[name] === 'granted');
+export function areAllGranted(statuses: ArAccess['statuses']): boolean {
+  return AR_PERMISSIONS.every((name) => statuses[name] === 'granted');
 }
 
 async function readAccess({ permissions, motion }: Services): Promise<ArAccess> {
@@ -43,15 +43,15 @@ async function readAccess({ permissions, motion }: Services): Promise<ArAccess> 
 /** Reads the permissions each time `isVisible` becomes true, since they can change meanwhile. */
 export function useArAccess(isVisible: boolean): ArAccessResult {
   const services = useServices();
-  const [lastAccess, setLastAccess] = useState<ArAccess | null>(null);
+  const [access, setAccess] = useState<ArAccess | null>(null);
   const [isCurrent, setIsCurrent] = useState(false);
 
   useEffect(() => {
     if (!isVisible) return;
     let isCancelled = false;
-    void readAccess(services).then((access) => {
+    void readAccess(services).then((newAccess) => {
       if (isCancelled) return;
-      setLastAccess(access);
+      setAccess(newAccess);
       setIsCurrent(true);
     });
     return () => {
@@ -62,14 +62,10 @@ export function useArAccess(isVisible: boolean): ArAccessResult {
 
   async function requestPermission(name: ArPermission): Promise<void> {
     const status = await services.permissions.requestPermission(name);
-    setLastAccess(
-      (access) => access && { ...access, statuses: { ...access.statuses, [name]: status } },
+    setAccess(
+      (previous) => previous && { ...previous, statuses: { ...previous.statuses, [name]: status } },
     );
   }
 
-  return {
-    currentAccess: isVisible && isCurrent ? lastAccess : null,
-    lastAccess,
-    requestPermission,
-  };
+  return { access, isCurrent: isVisible && isCurrent, requestPermission };
 }

@@ -1,10 +1,8 @@
-import { getDistanceM } from '~/lib/geo/great-circle';
+import { hasMoved } from '~/lib/terrain/stable-position';
 import type { PositionFix } from '~/services/sensors';
 
 import type { ObserverPosition } from './sensor-store';
 
-const MIN_MOVE_M = 1;
-const ASSUMED_ACCURACY_M = 5;
 const MIN_ALTITUDE_CHANGE_M = 5;
 
 function hasAltitudeChanged(previousM: number | null, nextM: number | null): boolean {
@@ -17,8 +15,7 @@ export function updateObserver(
   observer: ObserverPosition | null,
   fix: PositionFix,
 ): ObserverPosition {
-  const { lat, lon, altitudeM, accuracyM } = fix;
-  const thresholdM = Math.max(MIN_MOVE_M, accuracyM ?? ASSUMED_ACCURACY_M);
-  if (!observer || getDistanceM(observer, fix) > thresholdM) return { lat, lon, altitudeM };
+  const { lat, lon, altitudeM } = fix;
+  if (!observer || hasMoved(observer, fix)) return { lat, lon, altitudeM };
   return hasAltitudeChanged(observer.altitudeM, altitudeM) ? { ...observer, altitudeM } : observer;
 }

@@ -1,0 +1,62 @@
+import { router, useIsFocused } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { getViewpointRoute, type ViewParameters } from '~/components/navigation/routes';
+import { useSnapshot } from '~/components/snapshot/use-snapshot';
+import { getAlternative, type Project } from '~/lib/projects/project';
+import { useIsForeground } from '~/services/use-system-state';
+
+import { AccessGate } from './access-gate';
+import { ArSession } from './ar-session';
+import { UnsupportedPhone } from './unsupported-phone';
+import { areAllGranted, useArAccess } from './use-ar-access';
+
+interface ProjectArViewProps {
+  project: Project;
+  parameters: ViewParameters;
+}
+
+/**
+ * Mounts an `ArSession` while the screen is visible and has every permission, and holds the
+ * state that outlives a session, such as the user's choices and a snapshot that is being saved.
+ */
+export function ProjectArView({ project, parameters }: ProjectArViewProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const { access, isCurrent, requestPermission } = useArAccess(isFocused && isForeground);
+  const snapshot = useSnapshot();
+  const [alternativeId, setAlternativeId] = useState(parameters.alternativeId);
+  const [restartCount, setRestartCount] = useState(0);
+  const [isCalibrationHintDismissed, setIsCalibrationHintDismissed] = useState(false);
+  const alternative = getAlternative(project, alternativeId);
+
+  function openDrawnView(): void {
+    router.navigate(getViewpointRoute({ ...parameters, alternativeId: alternative.id }));
+  }
+
+  if (!access) return null;
+  if (!access.hasMotionSensors) return <UnsupportedPhone onOpenDrawnView={openDrawnView} />;
+  if (!areAllGranted(access.statuses)) {
+    return (
+      <AccessGate
+        statuses={access.statuses}
+        onRequest={requestPermission}
+        onOpenDrawnView={openDrawnView}
+      />
+    );
+  }
+  if (!isCurrent) return null;
+  return (
+    <ArSession
+      key={restartCount}
+      project={project}
+      alternative={alternative}
+      snapshot={snapshot}
+      isCalibrationHintDismissed={isCalibrationHintDismissed}
+      onDismissCalibrationHint={() => setIsCalibrationHintDismissed(true)}
+      onSelectAlternative={setAlternativeId}
+      onRestart={() => setRestartCount(restartCount + 1)}
+      onOpenDrawnView={openDrawnView}
+    />
+  );
+}
