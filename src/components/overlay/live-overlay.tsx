@@ -13,7 +13,7 @@ import type { Scene } from '~/lib/scene/scene';
 import { useSetting } from '~/lib/settings/use-setting';
 
 import { CellTile } from './cell-tile';
-import { EdgeArrows } from './edge-arrows';
+import { OffScreenArrows } from './off-screen-arrows';
 import { LiveLabel } from './live-label';
 import { TurningTurbine } from './turning-turbine';
 import { useLabels } from './use-labels';
@@ -135,7 +135,7 @@ export const LiveOverlay = memo(function LiveOverlay({
                 onPress={handleLabelPress}
               />
             ))}
-          <EdgeArrows
+          <OffScreenArrows
             counts={summary.offScreenCounts}
             viewport={viewport}
             rollDeg={sampledOrientation.rollDeg}

@@ -36,7 +36,7 @@ const TICKS_PATH = TICK_OFFSETS_DEG.map(
   (offsetDeg) => `M${getTickX(offsetDeg)} 40v${offsetDeg % 5 === 0 ? -11 : -6}`,
 ).join('');
 
-interface CompassStripProps {
+interface BearingScaleProps {
   orientation: SharedValue<CameraOrientation>;
   isActive?: boolean;
 }
@@ -44,7 +44,7 @@ interface CompassStripProps {
 const ScaleSegment = memo(function ScaleSegment({
   bearingDeg,
   orientation,
-}: CompassStripProps & { bearingDeg: number }): ReactElement {
+}: BearingScaleProps & { bearingDeg: number }): ReactElement {
   const { formatCompassPoint } = useFormatter();
   const offsetPx = useDerivedValue(() => {
     const offsetDeg = wrapDegrees(bearingDeg - orientation.get().headingDeg);
@@ -79,10 +79,10 @@ const ScaleSegment = memo(function ScaleSegment({
 });
 
 /** A scale of bearings that slides under the camera's heading. It fills its parent's width. */
-export const CompassStrip = memo(function CompassStrip({
+export const BearingScale = memo(function BearingScale({
   orientation,
   isActive,
-}: CompassStripProps): ReactElement {
+}: BearingScaleProps): ReactElement {
   const { t } = useTranslation();
   const { formatBearing } = useFormatter();
   const { headingDeg } = useSampledOrientation(orientation, isActive);

@@ -25,14 +25,14 @@ const SIDE_STYLES: Record<EdgeSide, ViewStyle> = {
   down: { bottom: 0, alignSelf: 'center' },
 };
 
-interface EdgeArrowsProps {
+interface OffScreenArrowsProps {
   counts: Record<EdgeSide, number>;
   viewport: Viewport;
   rollDeg: number;
 }
 
 /** One arrow for each side that has turbines beyond it, turned to the nearest quarter of the roll. */
-export function EdgeArrows({ counts, viewport, rollDeg }: EdgeArrowsProps): ReactElement {
+export function OffScreenArrows({ counts, viewport, rollDeg }: OffScreenArrowsProps): ReactElement {
   const { t } = useTranslation();
   const quarterTurnCount = Math.round(rollDeg / 90);
   const freeWidth = viewport.width - 20;
