@@ -1,0 +1,29 @@
+import { openDatabase } from '~/lib/database/open-database';
+import type { Project } from '~/lib/projects/project';
+import { saveOwnProject } from '~/lib/projects/project-repository';
+import type { Settings } from '~/lib/settings/settings';
+import { loadSettingsStore } from '~/lib/settings/settings-store';
+import type { KeyValueStore } from '~/services/storage';
+
+import { createDeviceStore } from './device-state';
+import { type DatabaseFile, openFakeDatabase } from './fake-database';
+
+export interface StorageSeed {
+  settings?: Partial<Settings>;
+  ownProjects?: Project[];
+}
+
+/** Stores settings and own projects through the app's own code, before the app starts. */
+export async function seedStorage(
+  keyValueStore: KeyValueStore,
+  databaseFile: DatabaseFile,
+  { settings, ownProjects = [] }: StorageSeed,
+): Promise<void> {
+  if (settings) (await loadSettingsStore(keyValueStore)).setState(settings);
+  if (ownProjects.length === 0) return;
+
+  // A separate device keeps a simulated database failure from stopping the seed.
+  const database = await openDatabase(await openFakeDatabase(createDeviceStore(), databaseFile));
+  for (const project of ownProjects) await saveOwnProject(database, project);
+  await database.destroy();
+}
