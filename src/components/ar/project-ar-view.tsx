@@ -7,7 +7,7 @@ import { getAlternative, type Project } from '~/lib/projects/project';
 import { useIsForeground } from '~/services/use-system-state';
 
 import { AccessGate } from './access-gate';
-import { ArSession } from './ar-session';
+import { CameraSession } from './camera-session';
 import { UnsupportedPhone } from './unsupported-phone';
 import { areAllGranted, useArAccess } from './use-ar-access';
 
@@ -17,7 +17,7 @@ interface ProjectArViewProps {
 }
 
 /**
- * Mounts an `ArSession` while the screen is visible and has every permission, and holds the
+ * Mounts a `CameraSession` while the screen is visible and has every permission, and holds the
  * state that outlives a session, such as the user's choices and a snapshot that is being saved.
  */
 export function ProjectArView({ project, parameters }: ProjectArViewProps): ReactElement | null {
@@ -47,7 +47,7 @@ export function ProjectArView({ project, parameters }: ProjectArViewProps): Reac
   }
   if (!isCurrent) return null;
   return (
-    <ArSession
+    <CameraSession
       key={restartCount}
       project={project}
       alternative={alternative}

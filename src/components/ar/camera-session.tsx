@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CompassStrip } from '~/components/overlay/compass-strip';
+import { BearingScale } from '~/components/overlay/bearing-scale';
 import { LiveOverlay } from '~/components/overlay/live-overlay';
 import { MiniMap } from '~/components/overlay/mini-map';
 import { TurbineListSheet } from '~/components/overlay/turbine-list-sheet';
@@ -33,7 +33,7 @@ import { useCamera } from './use-camera';
 import { useLiveOrientation, useSensorStore } from './use-sensors';
 import { ShutterRow, ViewControls } from './view-controls';
 
-interface ArSessionProps {
+interface CameraSessionProps {
   project: Project;
   alternative: Alternative;
   snapshot: SnapshotController;
@@ -45,7 +45,7 @@ interface ArSessionProps {
 }
 
 /** One run of the camera and the sensors. Nothing is drawn until all of them are live. */
-export function ArSession({
+export function CameraSession({
   project,
   alternative,
   snapshot,
@@ -54,7 +54,7 @@ export function ArSession({
   onSelectAlternative,
   onRestart,
   onOpenDrawnView,
-}: ArSessionProps): ReactElement {
+}: CameraSessionProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { CameraPreview } = useServices().camera;
@@ -108,7 +108,7 @@ export function ArSession({
       <ViewControls
         top={
           <>
-            {liveScene && <CompassStrip orientation={orientation} />}
+            {liveScene && <BearingScale orientation={orientation} />}
             <AccuracyTitleBar
               title={project.name}
               sensorStore={sensorStore}
