@@ -9,6 +9,7 @@ import { IMPORT_LIMITS } from './layout-error';
 
 /** The header is among this many first non-empty rows. */
 const MAX_HEADER_INDEX = 30;
+const NO_UNIT = /^[[(]?[-–°][)\]]?$/;
 
 /** Returns the index of the header's first row, and the index after its last. */
 type HeaderRange = [startIndex: number, endIndex: number];
@@ -29,8 +30,9 @@ function countKnownHeaders(row: TableRow): number {
 /** A second header row holds system names above the axes, or units below the names. */
 function isHeaderContinuation(row: TableRow | undefined): boolean {
   if (!row) return false;
-  const filledCount = getFilledCells(row).length;
-  return countKnownHeaders(row) === filledCount && (filledCount > 1 || row.cells[0] === '');
+  const wordCount = getFilledCells(row).filter((cell) => !NO_UNIT.test(cell)).length;
+  const isTitle = getFilledCells(row).length === 1 && row.cells[0] !== '';
+  return !isTitle && countKnownHeaders(row) === wordCount;
 }
 
 function findHeaderRange(rows: TableRow[]): HeaderRange {

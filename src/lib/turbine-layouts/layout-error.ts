@@ -16,6 +16,8 @@ export const IMPORT_LIMITS = {
 /** Each code has its message at the i18n key `files.errors.<code>`. */
 export type LayoutErrorCode =
   | 'empty'
+  | 'emptyClipboard'
+  | 'unreadable'
   | 'fileTooLarge'
   | 'unpackedTooLarge'
   | 'tooManyRows'

@@ -3,6 +3,8 @@ import type { TurbineValues } from '~/lib/projects/create-project';
 import type { DimensionsSource, Project } from '~/lib/projects/project';
 import type { ValidationCode } from '~/lib/projects/project-schema';
 
+const MAX_QUOTED_LENGTH = 60;
+
 export const COLUMN_ROLES = [
   'north',
   'east',
@@ -23,7 +25,7 @@ export type ColumnMapping = Partial<Record<ColumnRole, number>>;
 export type RejectionCause =
   | `coordinates.${CoordinateError}`
   | ValidationCode
-  | `files.causes.${'cellCount' | 'notNumber' | 'ambiguousNumber' | 'notPoint' | 'invalidFeature'}`;
+  | `files.causes.${'cellCount' | 'summaryRow' | 'notNumber' | 'ambiguousNumber' | 'notPoint' | 'invalidFeature'}`;
 
 export interface TableRow {
   /** As a spreadsheet numbers it: from 1, counting empty rows. For GeoJSON, the feature's number. */
@@ -109,4 +111,10 @@ export function assignColumnRole(
     delete nextMapping.east;
   }
   return role ? { ...nextMapping, [role]: columnIndex } : nextMapping;
+}
+
+/** Returns an excerpt of `cells` that lets the user recognize the row. */
+export function quoteCells(cells: string[]): string {
+  const text = cells.filter((cell) => cell !== '').join('; ');
+  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }

@@ -9,10 +9,18 @@ import { readSpacedText } from './read-spaced-text';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 
+/** With fewer digits, as in Excel's "6,61E+06", the value is rounded and must not be used. */
+const PRECISE_SCIENTIFIC_NUMBER = /^[+-]?\d[.,]\d{6,}e[+-]?\d\d?$/i;
+
 interface ParsedText {
   table: LayoutTable;
   /** The row where a quote opens without closing, which swallows the rows after it. */
   unclosedQuoteRowNumber: number | null;
+}
+
+function cleanCell(cell: string): string {
+  const text = cell.trim();
+  return PRECISE_SCIENTIFIC_NUMBER.test(text) ? String(Number(text.replace(',', '.'))) : text;
 }
 
 function parseText(text: string, delimiter: string): ParsedText {
@@ -26,7 +34,7 @@ function parseText(text: string, delimiter: string): ParsedText {
       rowNumber += 1;
       if (errors.length > 0) unclosedQuoteRowNumber ??= rowNumber;
       if (!data.some((cell) => cell.trim() !== '')) return;
-      rows.push({ number: rowNumber, cells: data.map((cell) => cell.trim()) });
+      rows.push({ number: rowNumber, cells: data.map(cleanCell) });
       if (rows.length > IMPORT_LIMITS.maxRowCount) parser.abort();
     },
   });

@@ -11,7 +11,10 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files, and of .xlsx files with a password. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** PDF, RTF, XML (KML, GPX, HTML), and binary data. */
-const UNSUPPORTED_CONTENT = /^\s*(?:%PDF|\{\\rtf|<[?!a-z])|\0/i;
+const UNSUPPORTED_CONTENT = /^(?:%PDF|\{\\rtf|<[?!a-z])|\0/i;
+/** Also JSON behind a comment or a code fence, whose commas must not be read as a table's. */
+const JSON_CONTENT = /^(?:\[\s*)?\{|\{\s*"type"\s*:/;
+const OPENING_LENGTH = 1024;
 
 function checkSize(sizeBytes: number): void {
   if (sizeBytes > IMPORT_LIMITS.maxFileSizeMb * BYTES_PER_MEGABYTE) {
@@ -41,10 +44,10 @@ function selectTables(allTables: LayoutTable[]): [LayoutTable, ...LayoutTable[]]
 /** Reads a pasted table or GeoJSON. Throws a `LayoutError` when all of it is unusable. */
 export function readLayoutText(text: string): LayoutSource {
   checkSize(text.length);
-  const firstCharacter = /\S/.exec(text)?.[0];
-  if (!firstCharacter) throw new LayoutError('empty');
-  if (UNSUPPORTED_CONTENT.test(text.slice(0, 1024))) throw new LayoutError('unsupportedFormat');
-  if (firstCharacter !== '{')
+  const opening = text.trimStart().slice(0, OPENING_LENGTH);
+  if (opening === '') throw new LayoutError('empty');
+  if (UNSUPPORTED_CONTENT.test(opening)) throw new LayoutError('unsupportedFormat');
+  if (!JSON_CONTENT.test(opening))
     return { format: 'text', tables: selectTables([readDelimitedText(text)]) };
   const source = readGeoJson(text.trim());
   return source.format === 'project' ? source : { ...source, tables: selectTables(source.tables) };

@@ -9,6 +9,7 @@ import {
   type ImportedTurbine,
   type Layout,
   type LayoutTable,
+  quoteCells,
   type RejectedRow,
   type RejectionCause,
   type TableRow,
@@ -20,11 +21,12 @@ import { unescapeFormula } from './spreadsheet-text';
 const SIZE_ROLES = ['hubHeight', 'rotorDiameter', 'totalHeight'] as const;
 
 const MISSING_VALUE = /^(?:[-–—?]?|n\/?a|null|none|okänd|unknown)$/i;
+/** The mean of a coordinate column is a valid position, but no turbine stands there. */
+const SUMMARY_LABEL = /^(?:summa|sum|totalt?|medel|medelvärde|genomsnitt|mean|average):?$/i;
 const METRE_UNIT = /\s*(?:m|meter|metres?|meters)\.?$/i;
 const SEA_LEVEL_UNIT = /\s*m\.? ?(?:ö\.? ?h|a\.? ?s\.? ?l)\.?$/i;
 /** Either a thousand and something, or one and a fraction. */
 const AMBIGUOUS_ELEVATION = /^1[.,]\d{3}$/;
-const MAX_QUOTED_LENGTH = 60;
 
 function getCell({ cells }: TableRow, mapping: ColumnMapping, role: ColumnRole): string {
   const index = mapping[role];
@@ -32,13 +34,7 @@ function getCell({ cells }: TableRow, mapping: ColumnMapping, role: ColumnRole):
 }
 
 function rejectRow(row: TableRow, cause: RejectionCause, cells: string[]): RejectedRow {
-  const text = cells.filter((cell) => cell !== '').join('; ');
-  const isLong = text.length > MAX_QUOTED_LENGTH;
-  return {
-    rowNumber: row.number,
-    cause,
-    text: isLong ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text,
-  };
+  return { rowNumber: row.number, cause, text: quoteCells(cells) };
 }
 
 function parseMetres(cell: string): number | null {
@@ -84,6 +80,8 @@ export function readTurbines(table: LayoutTable, mapping: ColumnMapping): Layout
   const readPosition = createPositionReader(table.headers, mapping);
   function readRow(row: TableRow): ImportedTurbine | RejectedRow {
     if (row.cause) return rejectRow(row, row.cause, row.cells);
+    if (SUMMARY_LABEL.test(row.cells[0] ?? ''))
+      return rejectRow(row, 'files.causes.summaryRow', row.cells);
     const { value: position, error } = readPosition(row.cells);
     if (!error) return readTurbine(row, mapping, position);
     const cells = error === 'empty' ? row.cells : getPositionCells(row.cells, mapping);
