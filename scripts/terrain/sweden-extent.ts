@@ -1,5 +1,6 @@
 import { getDistanceM } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
+import { clampValue } from '~/lib/numbers/clamp-value';
 import {
   getSamplePosition,
   TILE_CELL_COLUMN_COUNT,
@@ -23,10 +24,6 @@ const EAST_LIMITS_DEG = [
   19.8, 21.0, 21.0, 21.2, 21.7, 21.6, 21.5, 21.7, 22.5, 23.9, 24.2, 24.1, 23.8, 24.0, 24.1, 23.8,
   23.8, 23.6, 23.7, 23.6, 23.2, 22.1, 21.5, 20.9,
 ];
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 function getDistanceToSwedenM(position: Position): number {
   const distancesM = WEST_LIMITS_DEG.map((westDeg, bandIndex) => {

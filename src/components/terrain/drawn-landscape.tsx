@@ -1,13 +1,8 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  type SharedValue,
-  useAnimatedReaction,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { wrapDegrees } from '~/lib/geo/angles';
+import { useSampledOrientation } from '~/components/overlay/use-sampled-orientation';
 import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
 import { getHorizontalFovDeg, type Viewport } from '~/lib/projection/viewport';
 import type { HorizonProfile } from '~/lib/terrain/horizon-profile';
@@ -24,8 +19,7 @@ import {
 import { LandscapeSectorView } from './landscape-sector-view';
 
 /** In fields of view. Each mounted sector holds a bitmap, so only those near the view exist. */
-const MOUNTED_RADIUS_RATIO = 1.5;
-const REMOUNT_OFFSET_RATIO = 0.4;
+const MOUNTED_RADIUS_RATIO = 1.75;
 
 interface DrawnLandscapeProps {
   /** Null draws a grey plain. */
@@ -35,32 +29,15 @@ interface DrawnLandscapeProps {
   orientation: SharedValue<CameraOrientation>;
 }
 
-/** Returns a heading that follows `orientation` in steps of at least `stepDeg`. */
-function useSteppedHeadingDeg(
-  orientation: SharedValue<CameraOrientation>,
-  stepDeg: number,
-): number | null {
-  const [steppedHeadingDeg, setSteppedHeadingDeg] = useState<number | null>(null);
-  useAnimatedReaction(
-    () => Math.round(wrapDegrees(orientation.get().headingDeg) / stepDeg) * stepDeg,
-    (headingDeg, previousHeadingDeg) => {
-      if (headingDeg !== previousHeadingDeg) scheduleOnRN(setSteppedHeadingDeg, headingDeg);
-    },
-    [stepDeg],
-  );
-  return steppedHeadingDeg;
-}
-
 /** The sky and the layered ridges around an observer, following `orientation` on the UI thread. */
 export function DrawnLandscape({
   horizonProfile,
   viewport,
   orientation,
 }: DrawnLandscapeProps): ReactElement {
-  const fovDeg = getHorizontalFovDeg(viewport);
-  const headingDeg = useSteppedHeadingDeg(orientation, fovDeg * REMOUNT_OFFSET_RATIO);
-  const sectorIndexes =
-    headingDeg === null ? [] : listSectorIndexes(headingDeg, fovDeg * MOUNTED_RADIUS_RATIO);
+  const { headingDeg } = useSampledOrientation(orientation);
+  const mountedRadiusDeg = getHorizontalFovDeg(viewport) * MOUNTED_RADIUS_RATIO;
+  const sectorIndexes = listSectorIndexes(headingDeg, mountedRadiusDeg);
 
   const skyHeightPx = getSkyHeightPx(viewport.focalLengthPx);
   const backdropDeg = useMemo(() => getBackdropElevationDeg(horizonProfile), [horizonProfile]);

@@ -125,7 +125,7 @@ function PresentedSheet({
         />
       )}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <ThemeProvider
           colorScheme={colorScheme}
           style={{ paddingBottom: Math.max(insets.bottom, 16) }}

@@ -32,6 +32,7 @@ export function listSceneNotes(
     outOfRangeCount > 0 && translate('ar.notes.outOfRange', { count: outOfRangeCount }),
     scene.terrainQuality === 'none' && translate('ar.notes.noTerrain'),
     scene.terrainQuality === 'approximate' && translate('ar.notes.approximateTerrain'),
+    scene.hasTerrainGaps && translate('terrain.gaps'),
     translate('ar.notes.obstacles'),
     nearby.names.length > 0 && describeNearbyProjects(nearby.names, nearby.maxNameCount, translate),
   ];

@@ -25,6 +25,7 @@ export function buildScene(
     project,
     eye,
     terrainQuality: isApproximate ? 'approximate' : eyeQuality,
+    hasTerrainGaps: turbines.some(({ hasTerrainGaps }) => hasTerrainGaps),
     turbines,
     outOfRangeTurbines: allTurbines.slice(turbines.length),
     nearestTurbine: allTurbines[0] ?? null,

@@ -66,6 +66,7 @@ export function placeTurbine(
     occludedHeightM: sightLine?.occludedHeightM ?? 0,
     visibility: isInRange ? classifyVisibility(turbine, unseenHeightM) : 'hidden',
     terrainQuality: sightLine?.quality ?? 'none',
+    hasTerrainGaps: sightLine?.hasGaps ?? false,
     baseDirection: getPlacedDirection(placement, 0),
     hubDirection: getPlacedDirection(placement, turbine.hubHeightM),
     tipDirection: getPlacedDirection(placement, tipHeightM),

@@ -35,6 +35,8 @@ export interface SceneTurbine extends Placement {
   visibility: Visibility;
   /** Of the terrain between the eye and the turbine. */
   terrainQuality: TerrainQuality;
+  /** Part of that terrain is missing, so more of the turbine can be hidden. */
+  hasTerrainGaps: boolean;
   baseDirection: Direction;
   hubDirection: Direction;
   tipDirection: Direction;
@@ -50,6 +52,8 @@ export interface Scene {
   eye: Eye;
   /** `none` when the observer has no terrain, else the coarsest towards the open project. */
   terrainQuality: TerrainQuality;
+  /** The observer has terrain, but some is missing towards the open project. */
+  hasTerrainGaps: boolean;
   /** The open project's turbines within the view range. */
   turbines: SceneTurbine[];
   /** The open project's other turbines. */

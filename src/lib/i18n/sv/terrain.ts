@@ -1,3 +1,5 @@
 import type { Translation } from '../translation';
 
-export const terrain: Translation<'terrain'> = {};
+export const terrain: Translation<'terrain'> = {
+  gaps: 'Terrängdata saknas delvis, så höjder kan skymma mer',
+};

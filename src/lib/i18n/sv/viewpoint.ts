@@ -1,3 +1,59 @@
 import type { Translation } from '../translation';
 
-export const viewpoint: Translation<'viewpoint'> = {};
+export const viewpoint: Translation<'viewpoint'> = {
+  chooser: {
+    title: 'Välj utsiktspunkt',
+    intro: 'Se verken över ritad terräng, från vilken plats du vill. Ingen kamera behövs.',
+    pickOnMap: 'Välj på kartan',
+    pickOnMapHint: 'Tryck på en punkt eller skriv koordinater',
+    enterCoordinates: 'Ange koordinater',
+    enterCoordinatesHint: 'Latitud och longitud eller SWEREF 99 TM',
+    pickerTitle: 'Titta varifrån?',
+    myPosition: 'Min position',
+    accuracy: 'Noggrannhet cirka {{distance}}',
+    location: {
+      undetermined: 'Tryck för att tillåta platsåtkomst',
+      denied: 'Tryck för att tillåta platsåtkomst',
+      blocked: 'Tryck för att tillåta platsåtkomst i telefonens inställningar',
+      servicesDisabled: 'Slå på platstjänster och tryck sedan här',
+      locating: 'Söker din position…',
+      located: 'Där du är nu',
+    },
+    nearestTurbine: '{{distance}} från närmaste verk',
+  },
+  saved: {
+    title: 'Sparade utsiktspunkter',
+    empty: 'Inga ännu. Spara en med bokmärket i den ritade vyn och använd den för alla projekt.',
+    loadFailed: 'Kunde inte läsa dina utsiktspunkter. Inget har tagits bort.',
+    rename: 'Byt namn på {{name}}',
+    delete: 'Ta bort {{name}}',
+    deleteTitle: 'Ta bort ”{{name}}”?',
+    deleteMessage: 'Projekt och bilder påverkas inte.',
+    deleteFailed: 'Kunde inte ta bort utsiktspunkten. Försök igen.',
+  },
+  name: {
+    saveTitle: 'Spara utsiktspunkt',
+    renameTitle: 'Byt namn på utsiktspunkt',
+    label: 'Namn',
+    placeholder: 'Till exempel: Kyrktrappan',
+    saveFailed:
+      'Kunde inte spara utsiktspunkten. Kontrollera att telefonen har ledigt utrymme och försök igen.',
+  },
+  view: {
+    badge: 'Ritad vy, inte ett foto',
+    loading: 'Ritar landskapet…',
+    gestureHint: 'Dra för att se dig om · Nyp för att zooma',
+    change: 'Byt utsiktspunkt: {{name}}',
+    groundElevation: 'Marknivå {{height}} över havet',
+    groundUnknown: 'Marknivån är okänd',
+    stampSubtitle: '{{alternative}} · från {{viewpoint}}',
+    direction: 'Blickriktning',
+    lookUp: 'Titta uppåt',
+    lookDown: 'Titta nedåt',
+    zoomIn: 'Zooma in',
+    zoomOut: 'Zooma ut',
+    zoomLevel: 'Zoom {{zoom}} gånger',
+    outOfRange: 'Det ligger mot {{bearing}}, utanför räckvidden på 40 km.',
+    chooseNearer: 'Välj en närmare punkt',
+  },
+};
