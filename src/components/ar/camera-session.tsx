@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AlignButton } from '~/components/alignment/align-button';
+import { AlignmentMode } from '~/components/alignment/alignment-mode';
+import { AlignmentPrompt } from '~/components/alignment/alignment-prompt';
+import { useAlignment } from '~/components/alignment/use-alignment';
 import { BearingScale } from '~/components/overlay/bearing-scale';
 import { LiveOverlay } from '~/components/overlay/live-overlay';
 import { MiniMap } from '~/components/overlay/mini-map';
@@ -12,9 +16,9 @@ import { SnapshotComposition } from '~/components/snapshot/snapshot-composition'
 import { SnapshotMessage } from '~/components/snapshot/snapshot-message';
 import type { SnapshotController } from '~/components/snapshot/use-snapshot';
 import { useLayoutSize } from '~/components/ui/use-layout-size';
+import type { AlignmentStore } from '~/lib/alignment/alignment-store';
 import { getInterruption } from '~/lib/ar/interruption';
 import { useFormatter } from '~/lib/i18n/use-formatter';
-import { ZERO_OFFSET } from '~/lib/orientation/orientation-offset';
 import { createViewport } from '~/lib/projection/viewport';
 import type { Alternative, Project } from '~/lib/projects/project';
 import type { Scene } from '~/lib/scene/scene';
@@ -37,6 +41,7 @@ interface CameraSessionProps {
   project: Project;
   alternative: Alternative;
   snapshot: SnapshotController;
+  alignmentStore: AlignmentStore;
   isCalibrationHintDismissed: boolean;
   onDismissCalibrationHint: () => void;
   onSelectAlternative: (alternativeId: string) => void;
@@ -49,6 +54,7 @@ export function CameraSession({
   project,
   alternative,
   snapshot,
+  alignmentStore,
   isCalibrationHintDismissed,
   onDismissCalibrationHint,
   onSelectAlternative,
@@ -68,9 +74,9 @@ export function CameraSession({
   const openDetails = useCallback((turbineId: string) => setOpenList({ turbineId }), []);
 
   const sensorStore = useSensorStore();
-  const correction = ZERO_OFFSET;
-  const alignmentMethod = null;
-  const orientation = useLiveOrientation(sensorStore, correction);
+  const { alignmentMethod, getCorrection } = useAlignment(alignmentStore, sensorStore);
+  const [isAligning, setIsAligning] = useState(false);
+  const orientation = useLiveOrientation(sensorStore, getCorrection);
   const observer = useStore(sensorStore, (state) => state.observer);
   const interruption = useStore(sensorStore, (state) => getInterruption(state, cameraStatus));
   const includeNearbyProjects = useSetting((settings) => settings.showsNearbyProjects);
@@ -84,7 +90,7 @@ export function CameraSession({
       alternativeName: project.source === 'public' ? t('common.asPlanned') : alternative.name,
       camera: cameraRef.current,
       sensorState: sensorStore.getState(),
-      correction,
+      correction: getCorrection(),
       alignmentMethod,
       isFovAssumed: tanHalfSensorFov === undefined,
     };
@@ -101,7 +107,18 @@ export function CameraSession({
           scene={liveScene}
           viewport={viewport}
           orientation={orientation}
+          isDimmed={isAligning}
           onOpenDetails={openDetails}
+        />
+      )}
+      {liveScene && isAligning && (
+        <AlignmentMode
+          eye={liveScene.eye}
+          viewport={viewport}
+          orientation={orientation}
+          sensorStore={sensorStore}
+          alignmentStore={alignmentStore}
+          onClose={() => setIsAligning(false)}
         />
       )}
       {snapshot.pendingSnapshot && <SnapshotComposition {...snapshot.pendingSnapshot} />}
@@ -113,6 +130,7 @@ export function CameraSession({
               title={project.name}
               sensorStore={sensorStore}
               alignmentMethod={alignmentMethod}
+              isAligning={isAligning}
               onOpenList={scene ? () => setOpenList({}) : undefined}
             />
             {liveScene && snapshot.status === 'idle' && (
@@ -120,13 +138,22 @@ export function CameraSession({
                 sensorStore={sensorStore}
                 isCalibrationHintDismissed={isCalibrationHintDismissed}
                 onDismissCalibrationHint={onDismissCalibrationHint}
-              />
+              >
+                {!isAligning && liveScene.turbines.length > 0 && (
+                  <AlignmentPrompt
+                    alignmentStore={alignmentStore}
+                    position={liveScene.eye}
+                    onAlign={() => setIsAligning(true)}
+                  />
+                )}
+              </SensorWarning>
             )}
             <SnapshotMessage snapshot={snapshot} />
           </>
         }
         center={
           liveScene ? (
+            !isAligning &&
             liveScene.turbines.length === 0 && (
               <EmptySceneMessage scene={liveScene} onOpenDrawnView={onOpenDrawnView} />
             )
@@ -139,27 +166,37 @@ export function CameraSession({
           )
         }
         bottom={
-          <>
-            {liveScene && liveScene.turbines.length > 0 && <SceneNotices scene={liveScene} />}
-            <AlternativeSwitcher
-              alternatives={project.alternatives}
-              selectedId={alternative.id}
-              onSelect={onSelectAlternative}
-            />
-            <ShutterRow
-              left={
-                liveScene && (
-                  <MiniMap scene={liveScene} viewport={viewport} orientation={orientation} />
-                )
-              }
-            >
-              <ShutterButton
-                isDisabled={!liveScene}
-                isBusy={snapshot.status === 'saving'}
-                onPress={() => liveScene && saveSnapshot(liveScene)}
+          !isAligning && (
+            <>
+              {liveScene && liveScene.turbines.length > 0 && <SceneNotices scene={liveScene} />}
+              <AlternativeSwitcher
+                alternatives={project.alternatives}
+                selectedId={alternative.id}
+                onSelect={onSelectAlternative}
               />
-            </ShutterRow>
-          </>
+              <ShutterRow
+                right={
+                  liveScene && (
+                    <AlignButton
+                      isAligned={alignmentMethod !== null}
+                      onPress={() => setIsAligning(true)}
+                    />
+                  )
+                }
+                left={
+                  liveScene && (
+                    <MiniMap scene={liveScene} viewport={viewport} orientation={orientation} />
+                  )
+                }
+              >
+                <ShutterButton
+                  isDisabled={!liveScene}
+                  isBusy={snapshot.status === 'saving'}
+                  onPress={() => liveScene && saveSnapshot(liveScene)}
+                />
+              </ShutterRow>
+            </>
+          )
         }
       />
       {scene && (

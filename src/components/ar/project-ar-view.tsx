@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { getViewpointRoute, type ViewParameters } from '~/components/navigation/routes';
 import { useSnapshot } from '~/components/snapshot/use-snapshot';
+import { createAlignmentStore } from '~/lib/alignment/alignment-store';
 import { getAlternative, type Project } from '~/lib/projects/project';
 import { useIsForeground } from '~/services/use-system-state';
 
@@ -25,6 +26,7 @@ export function ProjectArView({ project, parameters }: ProjectArViewProps): Reac
   const isForeground = useIsForeground();
   const { access, isCurrent, requestPermission } = useArAccess(isFocused && isForeground);
   const snapshot = useSnapshot();
+  const [alignmentStore] = useState(createAlignmentStore);
   const [alternativeId, setAlternativeId] = useState(parameters.alternativeId);
   const [restartCount, setRestartCount] = useState(0);
   const [isCalibrationHintDismissed, setIsCalibrationHintDismissed] = useState(false);
@@ -52,6 +54,7 @@ export function ProjectArView({ project, parameters }: ProjectArViewProps): Reac
       project={project}
       alternative={alternative}
       snapshot={snapshot}
+      alignmentStore={alignmentStore}
       isCalibrationHintDismissed={isCalibrationHintDismissed}
       onDismissCalibrationHint={() => setIsCalibrationHintDismissed(true)}
       onSelectAlternative={setAlternativeId}

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -23,6 +23,8 @@ interface SensorWarningProps {
   /** Android's compass level can be wrong in both directions, so its hint can be dismissed. */
   isCalibrationHintDismissed: boolean;
   onDismissCalibrationHint: () => void;
+  /** A lesser message, shown while there is no warning. */
+  children?: ReactNode;
 }
 
 /** The one most serious warning about the sensors. The overlay stays on below it. */
@@ -30,12 +32,13 @@ export function SensorWarning({
   sensorStore,
   isCalibrationHintDismissed,
   onDismissCalibrationHint,
-}: SensorWarningProps): ReactElement | null {
+  children,
+}: SensorWarningProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const warning = useStore(sensorStore, selectWarning);
   const isCalibrationHint = warning === 'calibrate';
-  if (!warning || (isCalibrationHint && isCalibrationHintDismissed)) return null;
+  if (!warning || (isCalibrationHint && isCalibrationHintDismissed)) return <>{children}</>;
 
   return (
     <FloatingMessage

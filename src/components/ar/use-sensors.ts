@@ -16,18 +16,18 @@ export function useSensorStore(): SensorStore {
   return store;
 }
 
-/** Copies each sample, with `correction` added, to the UI thread. It causes no React render. */
+/** Copies each sample, with the current correction added, to the UI thread. It causes no React render. */
 export function useLiveOrientation(
   store: SensorStore,
-  correction: OrientationOffset,
+  getCorrection: () => OrientationOffset,
 ): SharedValue<CameraOrientation> {
   const orientation = useSharedValue<CameraOrientation>({ headingDeg: 0, pitchDeg: 0, rollDeg: 0 });
   useEffect(() => {
     function publishSample({ sample }: SensorState): void {
-      if (sample) orientation.set(applyOffset(sample, correction));
+      if (sample) orientation.set(applyOffset(sample, getCorrection()));
     }
     publishSample(store.getState());
     return store.subscribe(publishSample);
-  }, [store, correction, orientation]);
+  }, [store, getCorrection, orientation]);
   return orientation;
 }

@@ -25,7 +25,10 @@ interface SceneOptions {
 }
 
 /** Returns the registry's turbines within the view range, placed from `eye`, or null meanwhile. */
-function useNearbyTurbines(eye: Eye | null, area: TerrainArea | null): SceneTurbine[] | null {
+export function useNearbyTurbines(
+  eye: Eye | null,
+  area: TerrainArea | null,
+): SceneTurbine[] | null {
   const database = useDatabase();
   const { data } = useQuery<{ eye: Eye; turbines: SceneTurbine[] }>({
     ...TERRAIN_QUERY_OPTIONS,

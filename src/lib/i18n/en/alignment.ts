@@ -1,1 +1,54 @@
-export const alignment = {} as const;
+export const alignment = {
+  open: 'Align',
+  title: 'Align the view',
+  close: 'Close alignment',
+  method: 'Alignment method',
+  methods: { landmark: 'Landmark', sun: 'Sun', skyline: 'Skyline' },
+  reset: 'Reset',
+  apply: 'Align here',
+  hint: {
+    title: 'Turbines on the wrong hill?',
+    body: 'A compass is often 5–10° off, and Align corrects it by a landmark, the sun or the skyline.',
+  },
+  stale: {
+    title: 'Is the view still aligned?',
+    restart: 'The camera was closed, so the compass may have changed. The alignment is paused.',
+    move: 'You have moved, so the compass may have changed. The alignment is paused.',
+    keep: 'Keep it',
+    realign: 'Align again',
+  },
+  implausible: {
+    title: 'That is a large correction',
+    body: 'It turns the view {{heading}} and tilts it {{pitch}}. Check that you aimed at the right thing.',
+    confirm: 'Use it anyway',
+  },
+  landmark: {
+    leftmost: 'Put the cross on the hub of its leftmost turbine.',
+    rightmost: 'Put the cross on the hub of its rightmost turbine.',
+    only: 'Put the cross on the hub of the lone turbine.',
+    next: 'Suggest another turbine',
+    pick: 'Pick a landmark on the map',
+    pickerTitle: 'Pick a landmark',
+    point: 'Your landmark',
+    aimAtPoint: 'Put the cross on it. This corrects the direction only.',
+    none: 'No built turbine in sight',
+    noneBody: 'Pick a church or a mast that you can see on the map.',
+    searching: 'Looking for built turbines…',
+    tooNear: 'Too near for this GPS accuracy. Pick one at least {{distance}} away.',
+  },
+  sun: {
+    aim: 'Aim at the sun · {{bearing}} · {{elevation}}° up',
+    warning: 'Never look straight at the sun, only at the screen.',
+    belowHorizon: 'The sun is below the horizon. Use a landmark or the skyline.',
+  },
+  skyline: {
+    drag: 'Drag sideways to match the real skyline.',
+    slider: 'Computed skyline',
+    moveLeft: 'Move the skyline left',
+    moveRight: 'Move the skyline right',
+    computing: 'Working out the skyline…',
+    tooFlat:
+      'The skyline is too flat in this direction. Turn towards a hill, or use another method.',
+    noTerrain: 'There is no terrain data here. Use a landmark or the sun.',
+  },
+} as const;

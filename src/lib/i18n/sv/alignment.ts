@@ -1,3 +1,55 @@
 import type { Translation } from '../translation';
 
-export const alignment: Translation<'alignment'> = {};
+export const alignment: Translation<'alignment'> = {
+  open: 'Rikta in',
+  title: 'Rikta in vyn',
+  close: 'Stäng inriktningen',
+  method: 'Metod för inriktning',
+  methods: { landmark: 'Landmärke', sun: 'Sol', skyline: 'Horisont' },
+  reset: 'Nollställ',
+  apply: 'Rikta hit',
+  hint: {
+    title: 'Står verken på fel kulle?',
+    body: 'En kompass visar ofta 5–10° fel, och Rikta in rättar den mot ett landmärke, solen eller horisontlinjen.',
+  },
+  stale: {
+    title: 'Stämmer inriktningen?',
+    restart: 'Kameran har varit stängd, så kompassen kan ha ändrats. Inriktningen är pausad.',
+    move: 'Du har flyttat dig, så kompassen kan ha ändrats. Inriktningen är pausad.',
+    keep: 'Behåll',
+    realign: 'Rikta in igen',
+  },
+  implausible: {
+    title: 'Det är en stor korrigering',
+    body: 'Den vrider vyn {{heading}} och lutar den {{pitch}}. Kontrollera att du siktade på rätt sak.',
+    confirm: 'Använd ändå',
+  },
+  landmark: {
+    leftmost: 'Sikta på navet på verket längst till vänster.',
+    rightmost: 'Sikta på navet på verket längst till höger.',
+    only: 'Sikta på navet på det ensamma verket.',
+    next: 'Föreslå ett annat verk',
+    pick: 'Välj ett landmärke på kartan',
+    pickerTitle: 'Välj landmärke',
+    point: 'Ditt landmärke',
+    aimAtPoint: 'Sikta på det. Bara riktningen rättas.',
+    none: 'Inget uppfört verk syns',
+    noneBody: 'Välj på kartan en kyrka eller mast som du ser.',
+    searching: 'Letar efter uppförda verk…',
+    tooNear: 'För nära för GPS-noggrannheten. Välj ett minst {{distance}} bort.',
+  },
+  sun: {
+    aim: 'Sikta på solen · {{bearing}} · {{elevation}}° upp',
+    warning: 'Titta aldrig rakt mot solen, bara på skärmen.',
+    belowHorizon: 'Solen är under horisonten. Använd ett landmärke eller horisontlinjen.',
+  },
+  skyline: {
+    drag: 'Dra i sidled tills linjen följer horisonten.',
+    slider: 'Beräknad horisontlinje',
+    moveLeft: 'Flytta linjen åt vänster',
+    moveRight: 'Flytta linjen åt höger',
+    computing: 'Beräknar horisontlinjen…',
+    tooFlat: 'Horisonten är för platt åt det här hållet. Vänd dig mot en kulle eller byt metod.',
+    noTerrain: 'Här saknas terrängdata. Använd ett landmärke eller solen.',
+  },
+};
