@@ -10,7 +10,7 @@ import { createTerrainModel } from '~/lib/terrain/terrain-model';
 import { TERRAIN_RANGE_M } from '~/lib/terrain/terrain-ray';
 import type { BundledData } from '~/services/storage';
 
-export const CAMERA_HEIGHT_M = 1.6;
+export const EYE_HEIGHT_M = 1.6;
 
 export interface BuiltTurbine extends Placement, TurbineDimensions {
   occludedHeightM: number;
@@ -33,12 +33,12 @@ export async function loadLandscape(data: BundledData, position: Position): Prom
   const eye = {
     ...position,
     groundElevationM: area.getElevationM(position),
-    eyeHeightM: CAMERA_HEIGHT_M,
+    eyeHeightM: EYE_HEIGHT_M,
   };
   const observer =
     eye.groundElevationM === null
       ? null
-      : { ...position, eyeElevationM: eye.groundElevationM + CAMERA_HEIGHT_M };
+      : { ...position, eyeElevationM: eye.groundElevationM + EYE_HEIGHT_M };
 
   const builtTurbines = snapshot.projects
     .flatMap(({ status, turbines }) => (status === 'built' ? turbines : []))

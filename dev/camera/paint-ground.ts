@@ -9,7 +9,7 @@ import {
 import { formatPolygon, TURBINE_COLORS } from '~/lib/turbine-drawing/shape-paths';
 import { createTurbineShapes } from '~/lib/turbine-drawing/turbine-shapes';
 
-import { type BuiltTurbine, CAMERA_HEIGHT_M, type Landscape } from './landscape';
+import { type BuiltTurbine, EYE_HEIGHT_M, type Landscape } from './landscape';
 import {
   createElevationGradient,
   getPseudoRandom,
@@ -19,20 +19,20 @@ import {
 } from './painter';
 
 const HALF_SPAN_DEG = 80;
-/** The ridge layer that ends the meadow. The next two are forest, and the rest are hills. */
+/** The ridge layer that ends the meadow. The next one is forest, and the rest are hills. */
 const MEADOW_LAYER_INDEX = 4;
 const RIDGE_COLORS = [
   '#27452F',
-  '#2F5039',
-  '#3A5C47',
-  '#476955',
-  '#587868',
-  '#6D8A83',
-  '#859FA0',
-  '#9CB2B7',
-  '#B3C5CB',
+  '#42624F',
+  '#516F5F',
+  '#607F73',
+  '#6F8C86',
+  '#819B9B',
+  '#93AAAE',
+  '#A6BABF',
+  '#B7C8CD',
 ];
-const TREE_HEIGHT_M = 15;
+const TREE_HEIGHT_M = 13;
 
 /** Fills everything below the line that `getElevationDeg` gives for each bearing. */
 function fillBelow(painter: Painter, getElevationDeg: (bearingDeg: number) => number): void {
@@ -91,9 +91,9 @@ export function paintGround(painter: Painter, { horizonProfile, builtTurbines }:
     const getGroundDeg = (index: number, bearingDeg: number): number =>
       horizonProfile
         ? getProfileElevationDeg(horizonProfile.ridgeLayers[index]!, bearingDeg)
-        : -CAMERA_HEIGHT_M / RIDGE_DISTANCES_M[index]! / RADIANS_PER_DEGREE;
+        : -EYE_HEIGHT_M / RIDGE_DISTANCES_M[index]! / RADIANS_PER_DEGREE;
 
-    const isForest = layerIndex === MEADOW_LAYER_INDEX + 1 || layerIndex === MEADOW_LAYER_INDEX + 2;
+    const isForest = layerIndex === MEADOW_LAYER_INDEX + 1;
     context.fillStyle =
       RIDGE_COLORS[layerIndex - MEADOW_LAYER_INDEX - 1] ??
       createElevationGradient(painter, [
