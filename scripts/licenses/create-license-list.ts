@@ -6,7 +6,8 @@ import type { LicenseList, PackageLicense } from '~/lib/licenses/license-list';
 import { countValues } from '../registry/convert-registry';
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying)/i;
-const COPYRIGHT_LINE_PATTERN = /^[\s#*>]*(?:Copyright (?:\([cC]\)|©|\d{4}|[A-Z]).*|©.*)$/gm;
+const COPYRIGHT_LINE_PATTERN =
+  /^[\s#*>]*(?:Copyright (?:\([cC]\)|©|\d{4}|(?!Holder)[A-Z]).*|©.*)$/gm;
 /** The Apache licence ends with instructions for applying it, which are not part of its terms. */
 const APACHE_APPENDIX_PATTERN = /APPENDIX: How to apply[^]*/;
 const FONT_PACKAGE_PREFIX = '@expo-google-fonts/';
