@@ -3,64 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AlignButton } from '~/components/alignment/align-button';
 import { AlignmentMode } from '~/components/alignment/alignment-mode';
-import { AlignmentPrompt } from '~/components/alignment/alignment-prompt';
 import { useAlignment } from '~/components/alignment/use-alignment';
-import { BearingScale } from '~/components/overlay/bearing-scale';
 import { LiveOverlay } from '~/components/overlay/live-overlay';
-import { MiniMap } from '~/components/overlay/mini-map';
 import { TurbineListSheet } from '~/components/overlay/turbine-list-sheet';
 import { useScene } from '~/components/overlay/use-scene';
 import { SnapshotComposition } from '~/components/snapshot/snapshot-composition';
-import { SnapshotMessage } from '~/components/snapshot/snapshot-message';
-import type { SnapshotController } from '~/components/snapshot/use-snapshot';
 import { useLayoutSize } from '~/components/ui/use-layout-size';
-import type { AlignmentStore } from '~/lib/alignment/alignment-store';
 import { getInterruption } from '~/lib/ar/interruption';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import { createViewport } from '~/lib/projection/viewport';
-import type { Alternative, Project } from '~/lib/projects/project';
-import type { Scene } from '~/lib/scene/scene';
 import { useSetting } from '~/lib/settings/use-setting';
 import { useServices } from '~/services/services';
 
-import { AccuracyTitleBar } from './accuracy-title-bar';
-import { AlternativeSwitcher } from './alternative-switcher';
+import { CameraControls, type CameraSessionProps } from './camera-controls';
 import { createCameraSnapshot } from './create-camera-snapshot';
-import { EmptySceneMessage } from './empty-scene-message';
-import { InterruptionMessage } from './interruption-message';
-import { SceneNotices } from './scene-notices';
-import { SensorWarning } from './sensor-warning';
-import { ShutterButton } from './shutter-button';
 import { useCamera } from './use-camera';
 import { useLiveOrientation, useSensorStore } from './use-sensors';
-import { ShutterRow, ViewControls } from './view-controls';
-
-interface CameraSessionProps {
-  project: Project;
-  alternative: Alternative;
-  snapshot: SnapshotController;
-  alignmentStore: AlignmentStore;
-  isCalibrationHintDismissed: boolean;
-  onDismissCalibrationHint: () => void;
-  onSelectAlternative: (alternativeId: string) => void;
-  onRestart: () => void;
-  onOpenDrawnView: () => void;
-}
 
 /** One run of the camera and the sensors. Nothing is drawn until all of them are live. */
-export function CameraSession({
-  project,
-  alternative,
-  snapshot,
-  alignmentStore,
-  isCalibrationHintDismissed,
-  onDismissCalibrationHint,
-  onSelectAlternative,
-  onRestart,
-  onOpenDrawnView,
-}: CameraSessionProps): ReactElement {
+export function CameraSession(props: CameraSessionProps): ReactElement {
+  const { project, alternative, snapshot, alignmentStore } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { CameraPreview } = useServices().camera;
@@ -83,9 +46,10 @@ export function CameraSession({
   const scene = useScene({ project, alternative, observer, includeNearbyProjects });
   const liveScene = interruption ? null : scene;
 
-  function saveSnapshot(snapshotScene: Scene): void {
+  function saveSnapshot(): void {
+    if (!liveScene) return;
     const view = {
-      scene: snapshotScene,
+      scene: liveScene,
       viewport,
       alternativeName: project.source === 'public' ? t('common.asPlanned') : alternative.name,
       camera: cameraRef.current,
@@ -122,82 +86,18 @@ export function CameraSession({
         />
       )}
       {snapshot.pendingSnapshot && <SnapshotComposition {...snapshot.pendingSnapshot} />}
-      <ViewControls
-        top={
-          <>
-            {liveScene && <BearingScale orientation={orientation} />}
-            <AccuracyTitleBar
-              title={project.name}
-              sensorStore={sensorStore}
-              alignmentMethod={alignmentMethod}
-              isAligning={isAligning}
-              onOpenList={scene ? () => setOpenList({}) : undefined}
-            />
-            {liveScene && snapshot.status === 'idle' && (
-              <SensorWarning
-                sensorStore={sensorStore}
-                isCalibrationHintDismissed={isCalibrationHintDismissed}
-                onDismissCalibrationHint={onDismissCalibrationHint}
-              >
-                {!isAligning && liveScene.turbines.length > 0 && (
-                  <AlignmentPrompt
-                    alignmentStore={alignmentStore}
-                    position={liveScene.eye}
-                    onAlign={() => setIsAligning(true)}
-                  />
-                )}
-              </SensorWarning>
-            )}
-            <SnapshotMessage snapshot={snapshot} />
-          </>
-        }
-        center={
-          liveScene ? (
-            !isAligning &&
-            liveScene.turbines.length === 0 && (
-              <EmptySceneMessage scene={liveScene} onOpenDrawnView={onOpenDrawnView} />
-            )
-          ) : (
-            <InterruptionMessage
-              interruption={interruption ?? 'starting'}
-              onRetry={onRestart}
-              onOpenDrawnView={onOpenDrawnView}
-            />
-          )
-        }
-        bottom={
-          !isAligning && (
-            <>
-              {liveScene && liveScene.turbines.length > 0 && <SceneNotices scene={liveScene} />}
-              <AlternativeSwitcher
-                alternatives={project.alternatives}
-                selectedId={alternative.id}
-                onSelect={onSelectAlternative}
-              />
-              <ShutterRow
-                right={
-                  liveScene && (
-                    <AlignButton
-                      isAligned={alignmentMethod !== null}
-                      onPress={() => setIsAligning(true)}
-                    />
-                  )
-                }
-                left={
-                  liveScene && (
-                    <MiniMap scene={liveScene} viewport={viewport} orientation={orientation} />
-                  )
-                }
-              >
-                <ShutterButton
-                  isDisabled={!liveScene}
-                  isBusy={snapshot.status === 'saving'}
-                  onPress={() => liveScene && saveSnapshot(liveScene)}
-                />
-              </ShutterRow>
-            </>
-          )
-        }
+      <CameraControls
+        {...props}
+        liveScene={liveScene}
+        interruption={interruption}
+        viewport={viewport}
+        orientation={orientation}
+        sensorStore={sensorStore}
+        alignmentMethod={alignmentMethod}
+        isAligning={isAligning}
+        onAlign={() => setIsAligning(true)}
+        onOpenList={() => setOpenList({})}
+        onShutterPress={saveSnapshot}
       />
       {scene && (
         <TurbineListSheet

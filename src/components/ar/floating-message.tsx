@@ -38,7 +38,7 @@ export function FloatingMessage({
     <View
       role="alert"
       testID={testID}
-      className="gap-2.5 rounded-lg border border-border bg-surface/95 px-3.5 py-2.5"
+      className="gap-2.5 rounded-lg border border-border bg-surface px-3.5 py-2.5"
     >
       <View className="flex-row items-center gap-3">
         <View aria-hidden>{graphic}</View>

@@ -37,7 +37,7 @@ export function ViewTitleBar({
       <RoundButton icon={X} label={t('common.close')} onPress={navigateBack} testID="close-view" />
       <View
         className={clsx(
-          'min-h-11 flex-1 justify-center rounded-lg border bg-surface/95 py-1 pl-3.5 pr-2',
+          'min-h-11 flex-1 justify-center rounded-lg border bg-surface py-1 pl-3.5 pr-2',
           isWarning ? 'border-warning' : 'border-border',
         )}
       >

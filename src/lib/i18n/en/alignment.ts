@@ -8,7 +8,7 @@ export const alignment = {
   apply: 'Align here',
   hint: {
     title: 'Turbines on the wrong hill?',
-    body: 'A compass is often 5–10° off, and Align corrects it by a landmark, the sun or the skyline.',
+    body: 'A compass is often 5–10° off, and Align corrects it.',
   },
   stale: {
     title: 'Is the view still aligned?',

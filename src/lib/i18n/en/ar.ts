@@ -75,7 +75,7 @@ export const ar = {
   warnings: {
     tooUncertain: {
       title: 'Position too uncertain',
-      body: 'Turbines may be drawn in the wrong place. Move under open sky.',
+      body: 'Turbines may be misplaced. Move under open sky.',
     },
     positionSilent: {
       title: 'GPS signal lost',
@@ -83,7 +83,7 @@ export const ar = {
     },
     calibrate: {
       title: 'Calibrate compass',
-      body: 'Move the phone in a figure eight, away from metal.',
+      body: 'Move the phone in a figure eight.',
     },
   },
   notes: {

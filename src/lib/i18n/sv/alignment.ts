@@ -10,7 +10,7 @@ export const alignment: Translation<'alignment'> = {
   apply: 'Rikta hit',
   hint: {
     title: 'Står verken på fel kulle?',
-    body: 'En kompass visar ofta 5–10° fel, och Rikta in rättar den mot ett landmärke, solen eller horisontlinjen.',
+    body: 'Kompassen visar ofta 5–10° fel, så rikta in vyn.',
   },
   stale: {
     title: 'Stämmer inriktningen?',

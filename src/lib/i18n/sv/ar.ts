@@ -77,7 +77,7 @@ export const ar: Translation<'ar'> = {
   warnings: {
     tooUncertain: {
       title: 'Positionen är för osäker',
-      body: 'Verken kan ritas på fel plats. Gå ut under bar himmel.',
+      body: 'Verken kan hamna fel. Gå ut under bar himmel.',
     },
     positionSilent: {
       title: 'GPS-signal saknas',
@@ -85,7 +85,7 @@ export const ar: Translation<'ar'> = {
     },
     calibrate: {
       title: 'Kalibrera kompassen',
-      body: 'Rör telefonen i en åtta, en bit från metall.',
+      body: 'Rör telefonen i en åtta.',
     },
   },
   notes: {
