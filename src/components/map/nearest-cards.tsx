@@ -79,7 +79,7 @@ export function NearestCards({ projects, onSelect }: NearestCardsProps): ReactEl
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2.5 px-5"
+      contentContainerClassName="items-end gap-2.5 px-5"
     >
       <LocationCard />
       {isLoading

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -35,7 +34,7 @@ export function ProjectCard({
       role="button"
       onPress={() => onPress(project)}
       testID="project-card"
-      className={clsx(CARD_CLASSES, 'justify-between')}
+      className={CARD_CLASSES}
     >
       <View>
         <Typography

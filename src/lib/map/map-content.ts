@@ -12,7 +12,7 @@ import {
 } from './project-index';
 import { getProjectOutline } from './project-outline';
 
-const CAPTION_ZOOM = 7.5;
+const CAPTION_ZOOM = 7;
 
 export type MarkerTarget = { cluster: ProjectCluster } | { project: ProjectSummary };
 
@@ -70,7 +70,7 @@ function createProjectMarkers(
   // Turbines are about 500 m apart, so their discs shrink with the zoom to stay separate.
   const fullRadiusPx = isFilled ? 13 : 10;
   const radiusPx = isDetailed
-    ? Math.min(fullRadiusPx, Math.max(4, 5 * 2 ** (zoom - DETAIL_ZOOM)))
+    ? Math.min(fullRadiusPx, Math.max(4, 4 * 2 ** (zoom - DETAIL_ZOOM)))
     : fullRadiusPx;
   const positions = isDetailed ? project.turbinePositions : [center];
   const captionIndex = isDetailed ? positions.findIndex(({ lat }) => lat === bounds.south) : 0;
