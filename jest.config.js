@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
   'd3-polygon',
   'react-error-boundary',
   'suncalc',
+  '@exodus',
 ];
 
 const sharedConfig = {

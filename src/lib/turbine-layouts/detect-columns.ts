@@ -4,7 +4,7 @@ import { type AxisHeader, getAxisHeader, getValueRole } from './column-headers';
 import { classifyColumn, type CoordinateKind } from './coordinate-cells';
 import { findBest } from './find-best';
 import type { ColumnMapping, TableRow } from './layout';
-import { createPositionReader } from './read-position';
+import { createPositionReader, getPositionCells } from './read-position';
 
 /** The count of rows whose values decide what a column holds. */
 const SAMPLE_ROW_COUNT = 20;
@@ -93,7 +93,8 @@ export function detectPositionColumns(headers: string[], rows: TableRow[]): Colu
   );
   const best = findBest(listPositionCandidates(columns), ({ mapping, isNamed, isGrid }) => {
     const positionCount = countSamplePositions(headers, rows, mapping);
-    return [positionCount > 0, isNamed, positionCount, isGrid];
+    const filledRows = rows.filter(({ cells }) => !getPositionCells(cells, mapping).includes(''));
+    return [positionCount > 0, isNamed, positionCount, filledRows.length, isGrid];
   });
   return best?.mapping ?? {};
 }

@@ -9,8 +9,7 @@ import { readSpacedText } from './read-spaced-text';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 
-/** With fewer digits, as in Excel's "6,61E+06", the value is rounded and must not be used. */
-const PRECISE_SCIENTIFIC_NUMBER = /^[+-]?\d[.,]\d{6,}e[+-]?\d\d?$/i;
+const SCIENTIFIC_NUMBER = /^[+-]?\d[.,](\d{5,})e\+?(\d\d?)$/i;
 
 interface ParsedText {
   table: LayoutTable;
@@ -18,9 +17,12 @@ interface ParsedText {
   unclosedQuoteRowNumber: number | null;
 }
 
+/** Expands scientific notation, unless it has lost digits as Excel's "6,61E+06" has. */
 function cleanCell(cell: string): string {
   const text = cell.trim();
-  return PRECISE_SCIENTIFIC_NUMBER.test(text) ? String(Number(text.replace(',', '.'))) : text;
+  const [, decimals, exponent] = SCIENTIFIC_NUMBER.exec(text) ?? [];
+  const isExact = decimals !== undefined && decimals.length >= Number(exponent);
+  return isExact ? String(Number(text.replace(',', '.'))) : text;
 }
 
 function parseText(text: string, delimiter: string): ParsedText {
@@ -46,7 +48,7 @@ function scoreTable({ table: { headers, rows, detectedMapping } }: ParsedText): 
   return [
     countSamplePositions(headers, rows, detectedMapping),
     Object.keys(detectedMapping).length,
-    headers.filter((header) => header !== '').length,
+    headers.length,
   ];
 }
 

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { findUnsupportedSystem } from '~/lib/coordinates/system-names';
 
 import { detectPositionColumns, detectValueColumns } from './detect-columns';
-import type { LayoutSource, LayoutTable, TableRow } from './layout';
+import { type LayoutSource, type LayoutTable, quoteCells, type TableRow } from './layout';
 import { IMPORT_LIMITS, LayoutError } from './layout-error';
 import { readProjectFile } from './read-project-file';
 
@@ -12,10 +12,11 @@ const GEOMETRY_HEADERS = ['X (GeoJSON)', 'Y (GeoJSON)'];
 const documentSchema = z.object({
   type: z.enum(['FeatureCollection', 'Feature', 'Point', 'MultiPoint']),
   features: z.optional(z.array(z.unknown())),
-  crs: z.nullish(z.object({ properties: z.object({ name: z.string() }) })),
+  crs: z.optional(z.unknown()),
   vindsikt: z.optional(z.unknown()),
 });
 
+const crsSchema = z.object({ properties: z.object({ name: z.string() }) });
 const pointSchema = z.array(z.union([z.number(), z.string()]));
 const featureSchema = z.object({
   properties: z.nullish(z.record(z.string(), z.unknown())),
@@ -33,6 +34,19 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch {
     throw new LayoutError('invalidJson');
+  }
+}
+
+/** RFC 7946 allows only WGS 84, but QGIS still writes the older `crs` member for other systems. */
+function checkCrs(crs: unknown): void {
+  const name = crsSchema.safeParse(crs).data?.properties.name;
+  if (name === undefined)
+    throw new LayoutError('unsupportedCrs', quoteCells([JSON.stringify(crs)]));
+  if (findUnsupportedSystem(name.toLowerCase())) {
+    throw new LayoutError(
+      'unsupportedCrs',
+      name.replace(/^urn:ogc:def:crs:/, '').replace('::', ':'),
+    );
   }
 }
 
@@ -78,13 +92,7 @@ export function readGeoJson(text: string): LayoutSource {
   const { data: document } = documentSchema.safeParse(json);
   if (!document) throw new LayoutError('notGeoJson');
 
-  const crsName = document.crs?.properties.name ?? '';
-  if (findUnsupportedSystem(crsName.toLowerCase())) {
-    throw new LayoutError(
-      'unsupportedCrs',
-      crsName.replace(/^urn:ogc:def:crs:/, '').replace('::', ':'),
-    );
-  }
+  if (document.crs) checkCrs(document.crs);
   const singleFeature = document.type === 'Feature' ? json : { geometry: json };
   const features =
     document.type === 'FeatureCollection' ? (document.features ?? []) : [singleFeature];
