@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { LicenseList, PackageLicense } from '~/lib/licenses/license-list';
 
-import { countValues } from '../registry/convert-registry';
+import { countValues } from '../count-values';
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying)/i;
 const COPYRIGHT_LINE_PATTERN =

@@ -2,9 +2,9 @@ import type { ProjectStatus } from '~/lib/projects/project';
 import { encodeSnapshotDimensions } from '~/lib/public-data/snapshot-dimensions';
 import type { SnapshotProject, SnapshotTurbine } from '~/lib/public-data/snapshot-schema';
 
+import { countValues } from '../count-values';
 import { formatColumnTitles } from './columns';
 import { parseTurbine, readDate, readText, type RegistryTurbine, type SheetRow } from './parse-row';
-import { RegistryError } from './registry-error';
 import { isAppealedStatus, mapRegistryStatus } from './registry-status';
 
 /** About 0.1 m. */
@@ -60,7 +60,7 @@ export function convertRegistryRows(rows: readonly SheetRow[]): RegistryConversi
   const allProjects = [...groupsByExternalId].map(([id, group]) => createProject(id, group));
   const projects = allProjects.filter(({ turbines }) => turbines.length > 0);
   if (projects.length === 0) {
-    throw new RegistryError(`None of the ${rows.length} rows is a current turbine with a position`);
+    throw new Error(`None of the ${rows.length} rows is a current turbine with a position`);
   }
   return {
     projects,
@@ -79,7 +79,7 @@ function assertUniqueTurbineIds(rows: readonly SheetRow[]): void {
     const firstLocation = locationsById.get(turbineId);
     if (firstLocation) {
       const cell = `${row.location}, column ${formatColumnTitles(['turbineId'])}`;
-      throw new RegistryError(`${cell}: "${turbineId}" is a duplicate (see ${firstLocation})`);
+      throw new Error(`${cell}: "${turbineId}" is a duplicate (see ${firstLocation})`);
     }
     locationsById.set(turbineId, row.location);
   }
@@ -117,14 +117,7 @@ function findSourceDate(rows: readonly SheetRow[]): string {
   const dates = rows.flatMap((row) => readDate(row, 'lastSaved') ?? []);
   const newestDate = dates.sort().at(-1);
   if (newestDate) return newestDate;
-  throw new RegistryError(`Column ${formatColumnTitles(['lastSaved'])} is empty in every row`);
-}
-
-/** Returns each distinct value with its number of occurrences, the most common first. */
-export function countValues(values: readonly string[]): [string, number][] {
-  const countsByValue = new Map<string, number>();
-  for (const value of values) countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
-  return [...countsByValue].sort((first, second) => second[1] - first[1]);
+  throw new Error(`Column ${formatColumnTitles(['lastSaved'])} is empty in every row`);
 }
 
 function findMostCommon(values: readonly (string | null)[]): string | null {

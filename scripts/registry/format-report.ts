@@ -1,7 +1,8 @@
 import { decodeSnapshotDimensions } from '~/lib/public-data/snapshot-dimensions';
 import type { SnapshotProject } from '~/lib/public-data/snapshot-schema';
 
-import { countValues, type RegistryConversion } from './convert-registry';
+import { countValues } from '../count-values';
+import type { RegistryConversion } from './convert-registry';
 import type { RegistryWorkbook } from './read-workbook';
 
 /** Describes what the conversion kept and left out. Every row is in exactly one count. */

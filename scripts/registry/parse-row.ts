@@ -5,7 +5,6 @@ import type { Position } from '~/lib/geo/position';
 import { parseDecimal } from '~/lib/numbers/parse-decimal';
 
 import { COLUMN_TITLES, type ColumnName } from './columns';
-import { RegistryError } from './registry-error';
 
 /** Sweden and its economic zone in SWEREF 99 TM, with a margin. */
 const COORDINATE_RANGES_M = {
@@ -95,10 +94,10 @@ function readCoordinateM(row: SheetRow, column: 'northing' | 'easting'): number 
   throw createCellError(row, column, `a SWEREF 99 TM ${column} of ${min}–${max}`);
 }
 
-function createCellError(row: SheetRow, column: ColumnName, expected: string): RegistryError {
+function createCellError(row: SheetRow, column: ColumnName, expected: string): Error {
   const text = readText(row, column);
   const actual = text === null ? 'an empty cell' : `"${text}"`;
-  return new RegistryError(
+  return new Error(
     `${row.location}, column "${COLUMN_TITLES[column]}": expected ${expected}, found ${actual}`,
   );
 }

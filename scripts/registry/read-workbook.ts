@@ -2,7 +2,6 @@ import readXlsxFile, { type Sheet } from 'read-excel-file/node';
 
 import { findHeader, formatColumnTitles, type Header } from './columns';
 import type { SheetRow } from './parse-row';
-import { RegistryError } from './registry-error';
 
 export interface RegistryWorkbook {
   rows: SheetRow[];
@@ -23,7 +22,7 @@ export async function readRegistryWorkbook(filePath: string): Promise<RegistryWo
   const turbineSheets = sheets.filter(isTurbineSheet);
   if (turbineSheets.length === 0) {
     const causes = sheets.map(describeMissingColumns).join('. ');
-    throw new RegistryError(`No sheet has the turbine columns. ${causes}`);
+    throw new Error(`No sheet has the turbine columns. ${causes}`);
   }
   return {
     rows: turbineSheets.flatMap(readRows),
@@ -36,7 +35,7 @@ async function readSheets(filePath: string): Promise<Sheet[]> {
   try {
     return await readXlsxFile(filePath);
   } catch (error) {
-    throw new RegistryError(`${filePath} is not a readable .xlsx workbook (${String(error)})`);
+    throw new Error(`${filePath} is not a readable .xlsx workbook (${String(error)})`);
   }
 }
 
@@ -51,11 +50,11 @@ function describeMissingColumns({ sheet, header }: SheetWithHeader): string {
 
 function readRows(sheet: SheetWithHeader): SheetRow[] {
   const { columnNames, missingColumns, rowIndex: headerRowIndex } = sheet.header;
-  if (missingColumns.length > 0) throw new RegistryError(describeMissingColumns(sheet));
+  if (missingColumns.length > 0) throw new Error(describeMissingColumns(sheet));
   const repeatedName = columnNames.find((name, index) => name && columnNames.indexOf(name) < index);
   if (repeatedName) {
     const title = formatColumnTitles([repeatedName]);
-    throw new RegistryError(`Sheet "${sheet.sheet}" has more than one column ${title}`);
+    throw new Error(`Sheet "${sheet.sheet}" has more than one column ${title}`);
   }
 
   return sheet.data.flatMap((cells, rowIndex) => {

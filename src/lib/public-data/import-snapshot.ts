@@ -1,6 +1,6 @@
 import { insertRows, selectValues } from '~/lib/database/bulk-statements';
 import type { Database } from '~/lib/database/schema';
-import { createTimeSlicer } from '~/lib/terrain/time-slicer';
+import { createTimeSlicer } from '~/lib/scheduling/time-slicer';
 
 import { type PublicDataMeta, savePublicDataMeta } from './public-data-meta';
 import { createPublicProjectRows, type ImportContext } from './public-project-rows';

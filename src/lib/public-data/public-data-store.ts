@@ -61,8 +61,13 @@ export function createPublicDataStore(
     refresh,
   }));
 
+  function isBusy(): boolean {
+    const { isImporting, refreshState } = store.getState();
+    return isImporting || isRefreshRunning(refreshState);
+  }
+
   async function initialize(): Promise<void> {
-    if (store.getState().isImporting) return;
+    if (isBusy()) return;
     let isFirstRun = false;
     try {
       const meta = await getPublicDataMeta(database);
@@ -80,8 +85,7 @@ export function createPublicDataStore(
   }
 
   async function refresh(): Promise<void> {
-    const { isImporting, refreshState } = store.getState();
-    if (isImporting || isRefreshRunning(refreshState)) return;
+    if (isBusy()) return;
     try {
       store.setState({ refreshState: { phase: await downloadAndSaveSnapshot() } });
     } catch (error) {

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { createTimeSlicer } from '~/lib/terrain/time-slicer';
+import { createTimeSlicer } from '~/lib/scheduling/time-slicer';
 
 import { SnapshotError } from './snapshot-error';
 import { MAX_INVALID_PROJECT_RATIO, MAX_SNAPSHOT_TURBINE_COUNT } from './snapshot-limits';

@@ -4,7 +4,7 @@ import { EARTH_RADIUS_M, getDistanceM } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
 import type { Eye } from '~/lib/projection/placement';
 import type { TerrainArea } from '~/lib/terrain/terrain-area';
-import { createTimeSlicer } from '~/lib/terrain/time-slicer';
+import { createTimeSlicer } from '~/lib/scheduling/time-slicer';
 
 import { placeTurbine, type ProjectTurbine } from './place-turbine';
 import { compareDistances, MAX_VIEW_DISTANCE_M, type SceneTurbine } from './scene';

@@ -1,8 +1,8 @@
 import { normalizeDegrees, RADIANS_PER_DEGREE } from '~/lib/geo/angles';
+import { createTimeSlicer } from '~/lib/scheduling/time-slicer';
 
 import type { TerrainArea } from './terrain-area';
 import { TERRAIN_RANGE_M, type TerrainObserver, traceRay } from './terrain-ray';
-import { createTimeSlicer } from './time-slicer';
 
 export const BEARING_STEP_DEG = 0.25;
 const BEARING_COUNT = 360 / BEARING_STEP_DEG;

@@ -1,4 +1,5 @@
 import type { Position } from '~/lib/geo/position';
+import { createTimeSlicer } from '~/lib/scheduling/time-slicer';
 import type { ByteReader } from '~/services/storage';
 
 import { TerrainArea } from './terrain-area';
@@ -9,7 +10,6 @@ import {
   type TerrainTile,
   type TileAddress,
 } from './terrain-grid';
-import { createTimeSlicer } from './time-slicer';
 
 /** About 6 MB: twice the tiles within 40 km of a position in northernmost Sweden. */
 export const MAX_CACHED_TILE_COUNT = 256;
