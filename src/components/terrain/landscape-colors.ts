@@ -1,6 +1,6 @@
 /** A clear day in both themes, so that the turbines look as they do over the camera's picture. */
-export const SKY_COLORS = ['#3F7FB4', '#5E9BC6', '#8FBBD8', '#B9D5E3', '#D9E6E6'] as const;
-export const SKY_COLOR_LOCATIONS = [0, 0.35, 0.68, 0.88, 1] as const;
+export const SKY_COLORS = ['#3573AC', '#4F8FC0', '#76A9D0', '#9FC4DC', '#CBDFE4'] as const;
+export const SKY_COLOR_LOCATIONS = [0, 0.35, 0.7, 0.9, 1] as const;
 
 /** One for each of `RIDGE_DISTANCES_M`: meadow green nearby, fading into blue haze. */
 export const RIDGE_COLORS = [

@@ -5,7 +5,7 @@ import { createDirection } from '~/lib/projection/direction';
 import { getHorizontalFovDeg, type Viewport } from '~/lib/projection/viewport';
 
 import { BEARING_STEP_DEG, getProfileElevationDeg, type HorizonProfile } from './horizon-profile';
-import { createRidgePath } from './ridge-paths';
+import { createRidgePaths } from './ridge-paths';
 
 /** Narrow enough for a move and a stretch to stand in for the perspective, to within 2 px. */
 export const SECTOR_WIDTH_DEG = 3;
@@ -67,14 +67,8 @@ export function createLandscapeSector(
   );
   const horizonYPx = Math.ceil(Math.max(...layerRisesPx.flat())) + 2;
   const heightPx = horizonYPx - Math.floor(Math.min(...layerRisesPx.flat())) + 3;
-  const ridgePaths = layerRisesPx.map((risesPx) =>
-    createRidgePath(
-      risesPx.map((risePx, index) => ({
-        x: offsetsDeg[index]! * pxPerDeg,
-        y: horizonYPx - risePx,
-      })),
-      heightPx + 1,
-    ),
+  const ridgeLines = layerRisesPx.map((risesPx) =>
+    risesPx.map((risePx, index) => ({ x: offsetsDeg[index]! * pxPerDeg, y: horizonYPx - risePx })),
   );
   const { elevationsDeg } = profile;
   const frame = {
@@ -85,7 +79,7 @@ export function createLandscapeSector(
     heightPx,
     horizonYPx,
   };
-  return { frame, ridgePaths };
+  return { frame, ridgePaths: createRidgePaths(ridgeLines, heightPx) };
 }
 
 /** Fits the drawing to the projection at its skyline. Returns null for a sector out of view. */
