@@ -1,7 +1,5 @@
-import { copyAsOwnProject } from '~/lib/projects/copy-project';
 import { getProject, saveOwnProject } from '~/lib/projects/project-repository';
 
-import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { RIDGE_PROJECT } from '../../dev/fixture/own-projects';
 import { createFixtureSnapshot } from '../../dev/fixture/projects';
 import {
@@ -10,7 +8,7 @@ import {
   REJECTED_SCENARIOS,
 } from '../../dev/snapshot-server/scenario-names';
 import { startSnapshotServer } from '../../dev/snapshot-server/server';
-import { createId, createTestStore, findProjectByName, openTestStorage } from './storage-harness';
+import { createCopy, createTestStore, findProjectByName, openTestStorage } from './storage-harness';
 
 const EXPECTED_ERROR_CODES = {
   connectionReset: 'network',
@@ -131,12 +129,7 @@ test('a project keeps its id and its alternative id', async () => {
 });
 
 test('a copy outlives its public original unchanged', async () => {
-  const copy = copyAsOwnProject(await findProjectByName(storage.database, 'Tallåsen'), {
-    nameSuffix: '(copy)',
-    alternativeName: 'As planned',
-    referencePosition: DEFAULT_POSITION,
-    createId,
-  });
+  const copy = createCopy(await findProjectByName(storage.database, 'Tallåsen'));
   await saveOwnProject(storage.database, copy);
 
   await refreshFrom('updated');

@@ -1,5 +1,6 @@
 import { openDatabase } from '~/lib/database/open-database';
 import type { Database } from '~/lib/database/schema';
+import { copyAsOwnProject } from '~/lib/projects/copy-project';
 import type { Project } from '~/lib/projects/project';
 import { getProject } from '~/lib/projects/project-repository';
 import { importSnapshot } from '~/lib/public-data/import-snapshot';
@@ -12,6 +13,7 @@ import { getSnapshotHeader, type Snapshot } from '~/lib/public-data/snapshot-sch
 import { validateSnapshot } from '~/lib/public-data/validate-snapshot';
 import type { SqlValue } from '~/services/storage';
 
+import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { createFixtureSnapshot } from '../../dev/fixture/projects';
 import { openSqlJsConnection } from '../../dev/storage/sql-js-connection';
 
@@ -99,4 +101,13 @@ export async function findProjectByName(database: Database, name: string): Promi
     .orderBy('externalId')
     .executeTakeFirst();
   return row ? getProject(database, row.id) : null;
+}
+
+export function createCopy(original: Project): Project {
+  return copyAsOwnProject(original, {
+    nameSuffix: '(copy)',
+    alternativeName: 'As planned',
+    referencePosition: DEFAULT_POSITION,
+    createId,
+  });
 }
