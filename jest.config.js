@@ -47,6 +47,11 @@ module.exports = {
     {
       ...reactNativeConfig,
       displayName: 'app',
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        // The entry that Metro uses. The CommonJS build's worklets capture all of react-native.
+        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+      },
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       testPathIgnorePatterns: ['<rootDir>/src/native/'],
