@@ -5,7 +5,8 @@ import { DEFAULT_POSITION } from '../../fixture/default-position';
 import { createOwnProject, RIDGE_PROJECT } from '../../fixture/own-projects';
 import type { Scenario } from '../scenario';
 
-const RIDGE = { path: '/ar?projectId=ridge', ownProjects: [RIDGE_PROJECT] };
+const settings = { isAlignmentHintDismissed: true };
+const RIDGE = { path: '/ar?projectId=ridge', ownProjects: [RIDGE_PROJECT], settings };
 
 const LONG_NAMES_PROJECT = createOwnProject({
   id: 'long-names',
@@ -19,7 +20,22 @@ const LONG_NAMES_PROJECT = createOwnProject({
     ]),
   ),
 });
-const LONG_NAMES = { path: '/ar?projectId=long-names', ownProjects: [LONG_NAMES_PROJECT] };
+const LONG_NAMES = {
+  path: '/ar?projectId=long-names',
+  ownProjects: [LONG_NAMES_PROJECT],
+  settings,
+};
+
+/** Outside the fixture's terrain. */
+const REMOTE_POSITION = { lat: 66.5, lon: 20.5 };
+const REMOTE_PROJECT = createOwnProject({
+  id: 'remote',
+  name: 'Northern site',
+  alternatives: {
+    A: [{ ...getDestination(REMOTE_POSITION, 38, 2000), dimensionsSource: 'default' }],
+  },
+});
+const REMOTE = { path: '/ar?projectId=remote', ownProjects: [REMOTE_PROJECT], settings };
 
 function waitForTestId(testId: string): Scenario['prepare'] {
   return (app) => app.page.getByTestId(testId).waitFor();
@@ -45,8 +61,24 @@ export const scenarios: Scenario[] = [
   {
     name: 'nearby-projects',
     path: '/ar?projectId={Tallåsen}',
-    settings: { showsNearbyProjects: true },
+    settings: { ...settings, showsNearbyProjects: true },
     prepare: waitForOverlay,
+  },
+  { name: 'no-terrain', ...REMOTE, state: { position: REMOTE_POSITION }, prepare: waitForOverlay },
+  {
+    name: 'no-turbines',
+    path: '/ar?projectId=empty',
+    ownProjects: [createOwnProject({ id: 'empty', name: 'New site', alternatives: { A: [] } })],
+    prepare: waitForText('ar.noTurbines.title'),
+  },
+  {
+    name: 'position-silent',
+    ...RIDGE,
+    async prepare(app) {
+      await waitForOverlay(app);
+      await app.setState({ location: 'noFix' });
+      await app.getByText('ar.warnings.positionSilent.body').waitFor();
+    },
   },
   { name: 'sideways', ...RIDGE, state: { rollDeg: -90 }, prepare: waitForOverlay },
   { name: 'long-names', ...LONG_NAMES, prepare: waitForOverlay },

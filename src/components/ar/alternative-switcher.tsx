@@ -50,7 +50,7 @@ function AlternativeStepper({
   const { t } = useTranslation();
   const [isListOpen, setIsListOpen] = useState(false);
   const selectedIndex = alternatives.findIndex(({ id }) => id === selectedId);
-  const name = alternatives[selectedIndex]?.name ?? '';
+  const name = alternatives[selectedIndex]?.name;
 
   function selectByOffset(offset: number): void {
     const alternative =
@@ -67,7 +67,7 @@ function AlternativeStepper({
       />
       <Pressable
         role="button"
-        aria-label={t('ar.alternatives.choose', { name })}
+        accessibilityHint={t('ar.alternatives.chooseHint')}
         aria-live="polite"
         testID="choose-alternative"
         onPress={() => setIsListOpen(true)}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { AlignButton } from '~/components/alignment/align-button';
@@ -57,7 +58,10 @@ function TopControls(props: CameraControlsProps): ReactElement {
   const { liveScene, snapshot, sensorStore, isAligning } = props;
   return (
     <>
-      {liveScene && <BearingScale orientation={props.orientation} />}
+      {/* The scale's space is kept, so that the close button never moves. */}
+      <View pointerEvents="none" className="min-h-[46px]">
+        {liveScene && <BearingScale orientation={props.orientation} />}
+      </View>
       <AccuracyTitleBar
         title={props.project.name}
         sensorStore={sensorStore}

@@ -1,24 +1,35 @@
 import type { TFunction } from 'i18next';
 
-import type { Scene } from '~/lib/scene/scene';
+import type { Scene, SceneTurbine } from '~/lib/scene/scene';
 
-function describeNearbyProjects(
-  names: readonly string[],
-  maxNameCount: number,
+interface NearbyProjects {
+  /** The turbines of other projects that the view shows, nearest first. */
+  turbines: readonly SceneTurbine[];
+  maxNameCount: number;
+}
+
+function listNearbyNotes(
+  { turbines, maxNameCount }: NearbyProjects,
   translate: TFunction,
-): string {
+): string[] {
+  if (turbines.length === 0) return [];
+  const names = [...new Set(turbines.map(({ project }) => project.name))];
   const moreCount = names.length - maxNameCount;
   const values = { names: names.slice(0, maxNameCount).join(', '), moreCount };
-  return translate(
+  const namesNote = translate(
     moreCount > 0 ? 'ar.notes.nearbyProjectsAndMore' : 'ar.notes.nearbyProjects',
     values,
   );
+  const hasAssumedSize = turbines.some(({ turbine }) =>
+    ['derived', 'default'].includes(turbine.dimensionsSource),
+  );
+  return hasAssumedSize ? [namesNote, translate('ar.notes.nearbyAssumed')] : [namesNote];
 }
 
 /** Lists what a view of `scene` assumes or leaves out, for the screen and for the stamp. */
 export function listSceneNotes(
   scene: Scene,
-  nearby: { names: readonly string[]; maxNameCount: number },
+  nearby: NearbyProjects,
   translate: TFunction,
 ): string[] {
   const hiddenCount = scene.turbines.length - scene.visibleCount;
@@ -34,7 +45,7 @@ export function listSceneNotes(
     scene.terrainQuality === 'approximate' && translate('ar.notes.approximateTerrain'),
     scene.hasTerrainGaps && translate('terrain.gaps'),
     translate('ar.notes.obstacles'),
-    nearby.names.length > 0 && describeNearbyProjects(nearby.names, nearby.maxNameCount, translate),
+    ...listNearbyNotes(nearby, translate),
   ];
   return notes.filter((note) => note !== false);
 }

@@ -32,7 +32,10 @@ export interface Stamp {
   notes: string[];
 }
 
-function listNearbyNamesInFrame(scene: Scene, { viewport, orientation }: SnapshotFrame): string[] {
+function listNearbyTurbinesInFrame(
+  scene: Scene,
+  { viewport, orientation }: SnapshotFrame,
+): SceneTurbine[] {
   const camera = createCameraMatrix(orientation);
   function isInFrame({ turbine, distanceM, baseDirection, hubDirection }: SceneTurbine): boolean {
     const marginPx = (viewport.focalLengthPx * turbine.rotorDiameterM) / (2 * distanceM);
@@ -45,7 +48,7 @@ function listNearbyNamesInFrame(scene: Scene, { viewport, orientation }: Snapsho
       );
     });
   }
-  return [...new Set(scene.nearbyTurbines.filter(isInFrame).map(({ project }) => project.name))];
+  return scene.nearbyTurbines.filter(isInFrame);
 }
 
 export function createStamp(
@@ -81,7 +84,7 @@ export function createStamp(
       }),
   ];
   const nearby = {
-    names: listNearbyNamesInFrame(scene, frame),
+    turbines: listNearbyTurbinesInFrame(scene, frame),
     maxNameCount: MAX_NEARBY_NAME_COUNT,
   };
   const warnings = conditions?.isPositionTooUncertain
