@@ -72,7 +72,9 @@ export function AlignmentMode({
   const landmark = landmarkChoice.isTooNear ? null : landmarkChoice.landmark;
   const target = { landmark, sun, skyline: null }[method];
 
-  useEffect(() => updateSettings({ isAlignmentHintDismissed: true }), [updateSettings]);
+  useEffect(() => {
+    updateSettings({ isAlignmentHintDismissed: true });
+  }, [updateSettings]);
   // An unconfirmed skyline drag ends with its method.
   useEffect(
     () => () => alignmentStore.setState({ draftCorrection: null }),

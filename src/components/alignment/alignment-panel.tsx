@@ -53,7 +53,7 @@ export function AlignmentPanel({
       role="dialog"
       aria-label={t('alignment.title')}
       onAccessibilityEscape={onClose}
-      className="absolute inset-x-3 rounded-xl border border-border bg-surface/95 px-4 pb-3 pt-1"
+      className="absolute inset-x-3 rounded-xl border border-border bg-surface/95 px-3.5 pb-3 pt-1"
       style={{ bottom, maxHeight: screenHeightPx / 2 - CENTER_CLEARANCE_PX - bottom }}
     >
       <View className="flex-row items-center gap-1">
@@ -76,7 +76,7 @@ export function AlignmentPanel({
         value={method}
         onChange={onMethodChange}
       />
-      <ScrollView persistentScrollbar className="my-2 shrink grow-0">
+      <ScrollView persistentScrollbar className="my-2.5 shrink grow-0">
         {children}
       </ScrollView>
       <View className="flex-row gap-2">

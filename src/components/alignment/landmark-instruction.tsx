@@ -29,16 +29,19 @@ export function LandmarkInstruction({ choice, position }: LandmarkInstructionPro
       if (isLoading) return { body: t('alignment.landmark.searching') };
       return { title: t('alignment.landmark.none'), body: t('alignment.landmark.noneBody') };
     }
+    if (isTooNear) {
+      const distance = formatter.formatDistance(Math.ceil(minDistanceM / 100) * 100);
+      return {
+        title: t('alignment.landmark.tooNearTitle'),
+        body: t('alignment.landmark.tooNear', { distance }),
+      };
+    }
     const isTurbine = 'turbineId' in landmark;
     const title = [
       isTurbine ? landmark.projectName : t('alignment.landmark.point'),
       formatter.formatDistance(landmark.distanceM),
       formatter.formatBearing(landmark.bearingDeg),
     ].join(' · ');
-    if (isTooNear) {
-      const distance = formatter.formatDistance(Math.ceil(minDistanceM / 100) * 100);
-      return { title, body: t('alignment.landmark.tooNear', { distance }) };
-    }
     return { title, body: t(`alignment.landmark.${isTurbine ? landmark.side : 'aimAtPoint'}`) };
   }
 

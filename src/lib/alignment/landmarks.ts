@@ -9,8 +9,8 @@ import type { AlignmentTarget } from './correction';
 /** The bearing error that the observer's position error may cause. */
 const MAX_BEARING_ERROR_DEG = 0.5;
 const ASSUMED_ACCURACY_M = 25;
-/** Beyond this a hub is too small to aim at on a phone's screen. */
-const MAX_TURBINE_DISTANCE_M = 20_000;
+/** A farther rotor spans under 0.5°, or about six points on the screen, which is too small to aim at. */
+const MAX_DISTANCE_IN_ROTOR_DIAMETERS = 115;
 /** The empty sky that a farm's outermost turbine needs beside it to be told from another farm. */
 const MIN_CLEARANCE_DEG = 2;
 
@@ -70,8 +70,10 @@ export function listTurbineLandmarks(
   minDistanceM: number,
 ): TurbineLandmark[] {
   const turbinesInSight = turbines.filter(
-    ({ role, visibility, distanceM }) =>
-      role === 'built' && visibility !== 'hidden' && distanceM <= MAX_TURBINE_DISTANCE_M,
+    ({ role, visibility, distanceM, turbine }) =>
+      role === 'built' &&
+      visibility !== 'hidden' &&
+      distanceM <= turbine.rotorDiameterM * MAX_DISTANCE_IN_ROTOR_DIAMETERS,
   );
   return turbinesInSight
     .filter(({ visibility, distanceM }) => visibility !== 'bladesOnly' && distanceM >= minDistanceM)

@@ -34,7 +34,8 @@ export const alignment = {
     none: 'No built turbine in sight',
     noneBody: 'Pick a church or a mast that you can see on the map.',
     searching: 'Looking for built turbines…',
-    tooNear: 'Too near for this GPS accuracy. Pick one at least {{distance}} away.',
+    tooNearTitle: 'Too near for the GPS',
+    tooNear: 'Pick a landmark at least {{distance}} away.',
   },
   sun: {
     aim: 'Aim at the sun · {{bearing}} · {{elevation}}° up',

@@ -5,7 +5,7 @@ export const alignment: Translation<'alignment'> = {
   title: 'Rikta in vyn',
   close: 'Stäng inriktningen',
   method: 'Metod för inriktning',
-  methods: { landmark: 'Landmärke', sun: 'Sol', skyline: 'Horisont' },
+  methods: { landmark: 'Objekt', sun: 'Sol', skyline: 'Horisont' },
   reset: 'Nollställ',
   apply: 'Rikta hit',
   hint: {
@@ -36,7 +36,8 @@ export const alignment: Translation<'alignment'> = {
     none: 'Inget uppfört verk syns',
     noneBody: 'Välj på kartan en kyrka eller mast som du ser.',
     searching: 'Letar efter uppförda verk…',
-    tooNear: 'För nära för GPS-noggrannheten. Välj ett minst {{distance}} bort.',
+    tooNearTitle: 'För nära för GPS:en',
+    tooNear: 'Välj ett som ligger minst {{distance}} bort.',
   },
   sun: {
     aim: 'Sikta på solen · {{bearing}} · {{elevation}}° upp',

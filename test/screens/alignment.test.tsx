@@ -1,0 +1,115 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getDestination } from '~/lib/geo/great-circle';
+
+import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
+import { getDrawnHub, openAr } from '../support/ar-driver';
+import { advanceTime } from '../support/render-application';
+
+const CENTER_X = 393 / 2;
+/** Half a degree at the screen's centre. */
+const TOLERANCE_PX = 6.4;
+
+async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(1000);
+}
+
+async function pickLandmarkToTheNorth(distanceM) {
+  const { lat, lon } = getDestination(DEFAULT_POSITION, 0, distanceM);
+  await pressControl('Align');
+  await pressControl('Pick a landmark on the map');
+  fireEvent.changeText(screen.getByTestId('picker-coordinates'), `${lat}, ${lon}`);
+  fireEvent.press(screen.getByTestId('picker-confirm'));
+  await advanceTime(100);
+}
+
+/** The phone faces the project's turbine and the landmark, which are both due north. */
+async function openAlignedAr(compassErrorDeg = 12) {
+  const app = await openAr({ device: { compassErrorDeg, sensorNoiseDeg: 0.3 } });
+  await pickLandmarkToTheNorth(3000);
+  await pressControl('Align here');
+  return app;
+}
+
+const getHubErrorPx = () => Math.abs(getDrawnHub().x - CENTER_X);
+const queryBadge = () => screen.queryByText(/aligned by landmark/);
+
+test('a landmark moves the turbine to where it is, and the badge names the method', async () => {
+  await openAlignedAr();
+  expect(getHubErrorPx()).toBeLessThan(TOLERANCE_PX);
+  expect(queryBadge()).toBeOnTheScreen();
+});
+
+test('the stamp names the method and the corrected direction', async () => {
+  await openAlignedAr();
+  fireEvent.press(screen.getByTestId('shutter'));
+  await advanceTime(100);
+  expect(screen.getByTestId('snapshot-stamp', { includeHiddenElements: true })).toHaveTextContent(
+    /Facing N 0° \(aligned by landmark\)/,
+  );
+});
+
+test('a landmark that is too near for the GPS accuracy is refused', async () => {
+  await openAr();
+  await pickLandmarkToTheNorth(300);
+  expect(screen.getByText(/Pick a landmark at least 600 m away/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Align here' })).toBeDisabled();
+});
+
+test('a large correction is applied only after a confirmation', async () => {
+  await openAlignedAr(40);
+  expect(getDrawnHub()).toBeNull();
+  await pressControl('Use it anyway');
+  expect(getHubErrorPx()).toBeLessThan(TOLERANCE_PX);
+});
+
+test('Reset returns the view to the compass', async () => {
+  await openAlignedAr();
+  await pressControl('Align');
+  await pressControl('Reset');
+  expect(getHubErrorPx()).toBeGreaterThan(100);
+});
+
+test('after the background the alignment is paused until the user keeps it', async () => {
+  const app = await openAlignedAr();
+  await app.setDeviceState({ isForeground: false });
+  await app.setDeviceState({ isForeground: true });
+  await advanceTime(1000);
+  expect(queryBadge()).toBeNull();
+  await pressControl('Keep it');
+  expect(queryBadge()).toBeOnTheScreen();
+});
+
+test('a move asks about the alignment', async () => {
+  const app = await openAlignedAr();
+  await app.setDeviceState({ position: getDestination(DEFAULT_POSITION, 90, 60) });
+  await advanceTime(2000);
+  expect(screen.getByText(/You have moved/)).toBeOnTheScreen();
+});
+
+test('the hint is shown until the panel has been opened once', async () => {
+  const app = await openAr();
+  expect(screen.getByText('Turbines on the wrong hill?')).toBeOnTheScreen();
+  await pressControl('Align');
+  await app.restart('/ar?projectId=north');
+  await advanceTime(1000);
+  expect(screen.getByRole('button', { name: 'Align' })).toBeOnTheScreen();
+  expect(screen.queryByText('Turbines on the wrong hill?')).toBeNull();
+});
+
+test("a screen reader's slider moves the skyline", async () => {
+  await openAr({ device: { compassErrorDeg: 2 } });
+  await pressControl('Align');
+  await pressControl('Skyline', 'radio');
+  const slider = await screen.findByRole(
+    'slider',
+    { name: 'Computed skyline' },
+    { timeout: 60_000 },
+  );
+  const decrement = { nativeEvent: { actionName: 'decrement' } };
+  fireEvent(slider, 'accessibilityAction', decrement);
+  fireEvent(slider, 'accessibilityAction', decrement);
+  await pressControl('Done');
+  expect(getHubErrorPx()).toBeLessThan(1);
+});
