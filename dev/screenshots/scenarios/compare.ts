@@ -20,7 +20,7 @@ function waitForPicture(app: AppSession): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'alternatives', ...RIDGE_OPTIONS, prepare: waitForPicture },
   {
-    name: 'behind-hill',
+    name: 'distant',
     ...RIDGE_OPTIONS,
     state: { position: { lat: 59.196, lon: 14.545 } },
     async prepare(app) {
@@ -32,6 +32,7 @@ export const scenarios: Scenario[] = [
     name: 'picker',
     ...RIDGE_OPTIONS,
     async prepare(app) {
+      await waitForPicture(app);
       await app.page.getByTestId('compare-picker-0').click();
       await app.getByText('compare.pickerTitle').waitFor();
     },

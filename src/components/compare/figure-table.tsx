@@ -94,13 +94,13 @@ export function FigureTable({ alternatives, scenes }: FigureTableProps): ReactEl
               aria-label={describeRow(label, counts)}
               className="flex-row items-center"
             >
-              <Typography variant="compact" className="ml-[18%] w-[14%] text-center">
+              <Typography variant="compact" className="ml-[19.5%] w-[11%] text-center">
                 {counts[0]}
               </Typography>
-              <Typography variant="caption" color="text-secondary" className="w-[36%] text-center">
+              <Typography variant="caption" color="text-secondary" className="w-[39%] text-center">
                 {label}
               </Typography>
-              <Typography variant="compact" className="w-[14%] text-center">
+              <Typography variant="compact" className="w-[11%] text-center">
                 {counts[1]}
               </Typography>
             </View>

@@ -32,26 +32,31 @@ export function LayoutPicture({
   const { t } = useTranslation();
   const { formatBearing } = useFormatter();
   return (
-    <Pressable
-      role="button"
-      aria-label={t('compare.openPicture', { name })}
-      onPress={onPress}
-      className="flex-1 active:opacity-80"
-    >
-      <StaticLandscape
-        horizonProfile={horizonProfile}
-        viewport={viewport}
-        orientation={orientation}
-      />
-      <StaticOverlay
-        scene={scene}
-        viewport={viewport}
-        orientation={orientation}
-        showsLabels={false}
-      />
-      <View className="absolute bottom-2 left-2 rounded-full bg-surface/95 px-2 py-0.5">
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('compare.openPicture', { name })}
+        onPress={onPress}
+        className="flex-1 active:opacity-80"
+      >
+        <StaticLandscape
+          horizonProfile={horizonProfile}
+          viewport={viewport}
+          orientation={orientation}
+        />
+        <StaticOverlay
+          scene={scene}
+          viewport={viewport}
+          orientation={orientation}
+          showsLabels={false}
+        />
+      </Pressable>
+      <View
+        pointerEvents="none"
+        className="absolute bottom-2 left-2 rounded-full bg-surface/95 px-2 py-0.5"
+      >
         <Typography variant="tab">{formatBearing(orientation.headingDeg)}</Typography>
       </View>
-    </Pressable>
+    </>
   );
 }

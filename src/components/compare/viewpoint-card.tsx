@@ -24,7 +24,6 @@ export function ViewpointCard({ choice, hasPosition, onPress }: ViewpointCardPro
   return (
     <Pressable
       role="button"
-      aria-label={t('compare.changeViewpoint', { name })}
       onPress={onPress}
       testID="compare-viewpoint"
       className={clsx(

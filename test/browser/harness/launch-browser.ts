@@ -5,6 +5,23 @@ import { type Browser, chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+// The address bar's pages cost a second of CPU time for each browser context. This list replaces
+// Playwright's own, so it repeats the features that Playwright relies on being off.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const candidatePaths = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -24,6 +41,7 @@ export function launchBrowser(): Promise<Browser> {
       '--enable-unsafe-swiftshader',
       '--disable-gpu-compositing',
       '--disable-accelerated-2d-canvas',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   });
 }

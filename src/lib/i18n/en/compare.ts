@@ -4,7 +4,6 @@ export const compare = {
   change: 'Change',
   choose: 'Choose',
   noViewpoint: 'None chosen',
-  changeViewpoint: 'Change viewpoint: {{name}}',
   changeAlternative: '{{name}}. Compare another alternative',
   pickerTitle: 'Choose an alternative',
   swapsSides: '{{summary}} · swaps sides',

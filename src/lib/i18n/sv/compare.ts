@@ -6,7 +6,6 @@ export const compare: Translation<'compare'> = {
   change: 'Byt',
   choose: 'Välj',
   noViewpoint: 'Ingen vald',
-  changeViewpoint: 'Byt utsiktspunkt: {{name}}',
   changeAlternative: '{{name}}. Jämför ett annat alternativ',
   pickerTitle: 'Välj ett alternativ',
   swapsSides: '{{summary}} · byter sida',
