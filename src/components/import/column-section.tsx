@@ -17,7 +17,7 @@ import { usePalette } from '~/theme/theme-provider';
 import { OptionSheet } from './option-sheet';
 import { PagedRows, PreviewSection } from './preview-section';
 
-const ROLE_OPTIONS = [...COLUMN_ROLES, null];
+const ROLE_OPTIONS = [null, ...COLUMN_ROLES];
 const INITIAL_COLUMN_COUNT = 15;
 const MAX_SAMPLE_LENGTH = 80;
 
@@ -64,7 +64,7 @@ export function ColumnSection({ table, mapping, onRoleChange }: ColumnSectionPro
             </Typography>
           </View>
           <View className="ml-auto flex-row items-center gap-1">
-            <Typography variant="tab" color={color}>
+            <Typography variant="label" color={color}>
               {getRoleLabel(role)}
             </Typography>
             <ChevronDown size={16} color={palette[color]} />

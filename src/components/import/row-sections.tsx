@@ -28,6 +28,7 @@ interface NumberedRowProps {
   title: string;
   caption?: string;
   isCaptionWarning?: boolean;
+  detail?: string;
 }
 
 function NumberedRow({
@@ -36,6 +37,7 @@ function NumberedRow({
   title,
   caption,
   isCaptionWarning,
+  detail,
 }: NumberedRowProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -46,7 +48,7 @@ function NumberedRow({
           BADGE_CLASSES[color],
         )}
       >
-        <Typography variant="tab" color={color}>
+        <Typography variant="label" color={color}>
           {t('files.preview.row')}
         </Typography>
         <Typography variant="compact" color={color}>
@@ -58,6 +60,11 @@ function NumberedRow({
         {caption ? (
           <Typography variant="caption" color={isCaptionWarning ? 'warning' : 'text-secondary'}>
             {caption}
+          </Typography>
+        ) : null}
+        {detail ? (
+          <Typography variant="caption" color="text-muted">
+            {detail}
           </Typography>
         ) : null}
       </View>
@@ -136,7 +143,8 @@ export function TurbineRowSection({
             key={index}
             rowNumber={turbine.rowNumber}
             color="own-project"
-            title={`${formatHeight(getTipHeightM(turbine.values))} · ${formatPosition(turbine.values)}`}
+            title={t('editor.tipSummary', { height: formatHeight(getTipHeightM(turbine.values)) })}
+            detail={formatPosition(turbine.values)}
             caption={describeSize(turbine)}
             isCaptionWarning={turbine.assumedFields.length > 0}
           />

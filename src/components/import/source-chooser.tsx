@@ -27,7 +27,7 @@ function ExampleTable(): ReactElement {
       <View className="flex-row overflow-hidden rounded-sm border border-border">
         {EXAMPLE_COLUMNS.map(([headerKey, ...cells]) => (
           <View key={headerKey} accessible className="grow">
-            <Typography variant="tab" color="primary" className="bg-primary/10 px-2 py-2">
+            <Typography variant="label" color="primary" className="bg-primary/10 px-2 py-2">
               {t(headerKey)}
             </Typography>
             {cells.map((cell) => (

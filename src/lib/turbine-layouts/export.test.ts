@@ -147,6 +147,16 @@ describe('project GeoJSON', () => {
     ]);
   });
 
+  it('restores a file that GIS software converted to SWEREF 99 TM', () => {
+    const document = JSON.parse(writeProjectGeoJson(RIDGE_PROJECT).text);
+    document.features[0].geometry.coordinates = [348083.148, 6989134.048];
+    const { layout } = readLayoutText(JSON.stringify(document));
+    expect(layout.alternatives[0].turbines[0].values).toMatchObject({
+      lat: expect.closeTo(63, 6),
+      lon: expect.closeTo(12, 6),
+    });
+  });
+
   it('reports a damaged feature and restores the others', () => {
     const document = JSON.parse(writeProjectGeoJson(RIDGE_PROJECT).text);
     document.features[1].properties.hubHeightM = null;

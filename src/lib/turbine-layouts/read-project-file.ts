@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
 
+import { acceptValue, type CoordinateResult } from '~/lib/coordinates/coordinate-result';
+import { parseCoordinateFields } from '~/lib/coordinates/parse-coordinates';
+import type { Position } from '~/lib/geo/position';
 import { DIMENSIONS_SOURCES, PROJECT_STATUSES } from '~/lib/projects/project';
 import { nameSchema, positionSchema, projectDetailsSchema } from '~/lib/projects/project-schema';
 
@@ -39,9 +42,15 @@ const featureSchema = z.object({
   }),
   geometry: z.object({
     type: z.literal('Point'),
-    coordinates: z.tuple([positionSchema.shape.lon, positionSchema.shape.lat], z.number()),
+    coordinates: z.tuple([z.number(), z.number()], z.number()),
   }),
 });
+
+/** GDAL keeps the `vindsikt` member when it converts the file to SWEREF 99 TM. */
+function readPosition([east, north]: [number, number, ...number[]]): CoordinateResult<Position> {
+  const { data } = positionSchema.safeParse({ lat: north, lon: east });
+  return data ? acceptValue(data) : parseCoordinateFields(String(north), String(east));
+}
 
 function getIssuePath(error: z.core.$ZodError | undefined): string | undefined {
   return error?.issues[0]?.path.join('.');
@@ -70,11 +79,20 @@ export function readProjectFile(member: unknown, features: unknown[]): LayoutSou
       rejectedRows.push({ rowNumber, cause: 'files.causes.invalidFeature', text });
       return;
     }
+    const { coordinates } = feature.geometry;
+    const { value: position, error: positionError } = readPosition(coordinates);
+    if (positionError) {
+      rejectedRows.push({
+        rowNumber,
+        cause: `coordinates.${positionError}`,
+        text: coordinates.join('; '),
+      });
+      return;
+    }
     const { hubHeightM, rotorDiameterM, groundElevationM, dimensionsSource } = feature.properties;
-    const [lon, lat] = feature.geometry.coordinates;
     alternative.turbines.push({
       rowNumber,
-      values: { lat, lon, hubHeightM, rotorDiameterM, groundElevationM, dimensionsSource },
+      values: { ...position, hubHeightM, rotorDiameterM, groundElevationM, dimensionsSource },
       assumedFields: getAssumedFields(dimensionsSource),
       hasTotalMismatch: false,
     });

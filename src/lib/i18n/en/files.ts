@@ -22,7 +22,7 @@ export const files = {
     exampleHint:
       'SWEREF 99 TM or WGS 84, with Swedish or English column names in any order. A total height is enough for the size.',
     limits:
-      'Up to {{maxTurbineCount}} turbines in an alternative, and files of up to {{maxFileSizeMb}} MB. Nothing leaves your phone.',
+      'Up to {{maxTurbineCount}} turbines in an alternative, and files of up to {{maxFileSizeMb}}\u00a0MB. Nothing leaves your phone.',
     reading: 'Reading the layout…',
   },
   errors: {
@@ -32,9 +32,9 @@ export const files = {
     unreadable:
       'Could not open it. If the file is in cloud storage, download it first and try again.',
     fileTooLarge:
-      'This is larger than {{maxFileSizeMb}} MB. Save the turbine table in a file of its own.',
+      'This is larger than {{maxFileSizeMb}}\u00a0MB. Save the turbine table in a file of its own.',
     unpackedTooLarge:
-      'This workbook unpacks to more than {{maxUnpackedSizeMb}} MB. Save the turbine table in a file of its own.',
+      'This workbook unpacks to more than {{maxUnpackedSizeMb}}\u00a0MB. Save the turbine table in a file of its own.',
     tooManyRows:
       'This has more than {{maxRowCount}} rows. An alternative holds at most {{maxTurbineCount}} turbines, so keep only those of your project.',
     tooManyColumns:
@@ -62,6 +62,7 @@ export const files = {
     shownAlternative: 'Alternative shown',
     shownAlternativeHint: 'All {{alternativeCount}} are imported.',
     turbines: 'Turbines',
+    markerLegend: 'Row numbers',
     maxTipHeight: 'Max tip',
     rejected: 'Left out',
     notesOmitted: 'The file’s notes are not added to your project.',

@@ -24,7 +24,7 @@ export const files: Translation<'files'> = {
     exampleHint:
       'SWEREF 99 TM eller WGS 84, med svenska eller engelska kolumnnamn i valfri ordning. Totalhöjd räcker som mått.',
     limits:
-      'Högst {{maxTurbineCount}} verk i ett alternativ och filer på högst {{maxFileSizeMb}} MB. Inget lämnar telefonen.',
+      'Högst {{maxTurbineCount}} verk i ett alternativ och filer på högst {{maxFileSizeMb}}\u00a0MB. Inget lämnar telefonen.',
     reading: 'Läser layouten…',
   },
   errors: {
@@ -34,9 +34,9 @@ export const files: Translation<'files'> = {
     unreadable:
       'Det gick inte att öppna. Om filen ligger i molnet, hämta den först och försök igen.',
     fileTooLarge:
-      'Det här är större än {{maxFileSizeMb}} MB. Spara tabellen över verken i en egen fil.',
+      'Det här är större än {{maxFileSizeMb}}\u00a0MB. Spara tabellen över verken i en egen fil.',
     unpackedTooLarge:
-      'Arbetsboken är större än {{maxUnpackedSizeMb}} MB uppackad. Spara tabellen över verken i en egen fil.',
+      'Arbetsboken är större än {{maxUnpackedSizeMb}}\u00a0MB uppackad. Spara tabellen över verken i en egen fil.',
     tooManyRows:
       'Här finns mer än {{maxRowCount}} rader. Ett alternativ rymmer högst {{maxTurbineCount}} verk, så behåll bara ditt projekts.',
     tooManyColumns:
@@ -68,6 +68,7 @@ export const files: Translation<'files'> = {
     shownAlternative: 'Visat alternativ',
     shownAlternativeHint: 'Alla {{alternativeCount}} importeras.',
     turbines: 'Verk',
+    markerLegend: 'Radnummer',
     maxTipHeight: 'Maxhöjd',
     rejected: 'Utelämnas',
     notesOmitted: 'Filens anteckningar läggs inte till i ditt projekt.',
