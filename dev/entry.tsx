@@ -8,12 +8,14 @@ import { PreviewPage } from './panel/preview-page';
 import { installFakeClock } from './preview/fake-clock';
 import { PhoneScreen } from './preview/phone-screen';
 import { requiresRestart } from './preview/preview-state';
+import { applyTextScale } from './preview/text-scale';
 import { createPreviewServices } from './services/preview-services';
 
 const MIN_PANEL_WINDOW_WIDTH_PX = 820;
 
 async function startApplication(): Promise<void> {
   installFakeClock(simulator);
+  applyTextScale(simulator.device.getState().textScale);
   const services = await createPreviewServices(simulator);
   registerRootComponent(() => <PhoneScreen services={services} />);
 }

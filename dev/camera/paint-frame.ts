@@ -1,5 +1,6 @@
 import { getPosition as getSunPosition } from 'suncalc';
 
+import { getTanHalfSensorFov } from '~/lib/ar/focal-length';
 import { RADIANS_PER_DEGREE } from '~/lib/geo/angles';
 import { createCameraMatrix } from '~/lib/projection/camera';
 import { createViewport } from '~/lib/projection/viewport';
@@ -8,9 +9,6 @@ import type { DeviceState } from '../simulation/device-state';
 import type { Landscape } from './landscape';
 import { paintGround } from './paint-ground';
 import { paintSky } from './paint-sky';
-
-/** Half the long side of a 4:3 frame that has the diagonal of 35 mm film. */
-const HALF_FRAME_SIDE_MM = 17.31;
 
 export interface FrameSize {
   width: number;
@@ -39,7 +37,7 @@ export function paintFrame(
   const viewport = createViewport(
     width,
     height,
-    focalLength35Mm ? HALF_FRAME_SIDE_MM / focalLength35Mm : undefined,
+    focalLength35Mm ? getTanHalfSensorFov(focalLength35Mm) : undefined,
   );
   const camera = createCameraMatrix({ headingDeg, pitchDeg, rollDeg: 0 });
   const painter = { context, camera, viewport, headingDeg, pitchDeg };

@@ -16,12 +16,11 @@ const PHONE_CSS = `
 
 /** The app, with the parts of a phone's screen that the system draws. */
 export function PhoneScreen({ services }: { services: Services }): ReactElement {
-  const textScale = useStore(simulator.device, (state) => state.textScale);
   const screenSize = useStore(simulator.device, (state) => state.screenSize);
   const hasSystemBars = useStore(simulator.device, (state) => state.hasSystemBars);
   return (
     <>
-      <style>{`:root { --text-scale: ${textScale} } ${PHONE_CSS}`}</style>
+      <style>{PHONE_CSS}</style>
       {(isInsideFrame || hasSystemBars) && <SystemBars screenSize={SCREEN_SIZES[screenSize]} />}
       <Application services={services} />
     </>

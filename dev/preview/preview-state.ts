@@ -35,7 +35,14 @@ export const DEFAULT_PREVIEW_STATE: PreviewState = {
   hasSystemBars: false,
 };
 
-const STARTUP_KEYS = ['platform', 'language', 'dataset', 'bundledData', 'screenSize'] as const;
+const STARTUP_KEYS = [
+  'platform',
+  'language',
+  'dataset',
+  'bundledData',
+  'screenSize',
+  'textScale',
+] as const;
 
 /** Returns whether the change is one that the app only sees when it starts. */
 export function requiresRestart(state: PreviewState, previousState: PreviewState): boolean {

@@ -14,8 +14,6 @@ interface PreviewOptions {
   /** 0 selects a free port. */
   port: number;
   defaultDataset: Dataset;
-  /** Builds a production bundle, which loads faster and has no hot reload. */
-  isProduction: boolean;
 }
 
 export interface PreviewServer {
@@ -46,13 +44,7 @@ export async function startPreviewServer(options: PreviewOptions): Promise<Previ
   const fixtureServer = await startSnapshotServer(await publishFixture());
   const registryServer = registrySnapshot && (await startSnapshotServer(registrySnapshot));
 
-  const expoArguments = [
-    'start',
-    '--localhost',
-    '--port',
-    String(port),
-    ...(options.isProduction ? ['--no-dev'] : []),
-  ];
+  const expoArguments = ['start', '--localhost', '--port', String(port)];
   const expoProcess = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     // Tailwind resolves its configuration and content paths from the working directory.
     cwd: path.join(__dirname, '..'),

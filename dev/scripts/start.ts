@@ -9,7 +9,6 @@ async function runPreview(): Promise<void> {
   const server = await startPreviewServer({
     port: Number(values.port),
     defaultDataset: values.registry ? 'registry' : 'fixture',
-    isProduction: false,
   });
   console.log(
     `\nOpen ${server.url} in a browser. Ctrl-C stops the preview and the snapshot server.\n`,

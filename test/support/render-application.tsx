@@ -55,6 +55,7 @@ export async function renderApplication(options: RenderOptions = {}): Promise<Re
   await seedStorage(services.keyValueStore, phone.databaseFile, {
     settings: { disclaimerAccepted: true, ...options.settings },
     ownProjects: options.ownProjects,
+    viewpoints: options.viewpoints,
   });
   await startApplication(options.initialUrl);
 

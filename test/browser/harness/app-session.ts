@@ -55,6 +55,7 @@ export async function openSession(
     state = {},
     settings,
     ownProjects,
+    viewpoints,
     deviceScaleFactor,
     reducedMotion,
   } = options;
@@ -75,6 +76,7 @@ export async function openSession(
   const storageSeed: StorageSeed = {
     settings: { disclaimerAccepted: true, ...settings },
     ownProjects,
+    viewpoints,
   };
   await context.addInitScript(`window.storageSeed = ${JSON.stringify(storageSeed)};`);
   // tsx wraps named functions in a helper, which functions passed to `evaluate` then call.
