@@ -25,11 +25,12 @@ import { addReadFailures, createServedData } from './served-data';
 const CAPTURE_PIXEL_RATIO = 2;
 
 // On the web, the ref of a view is its DOM element.
-const renderView: ImageService['captureView'] = (viewRef) =>
-  domToJpeg(viewRef.current as unknown as HTMLElement, {
-    scale: CAPTURE_PIXEL_RATIO,
-    quality: 0.92,
-  });
+const renderView: ImageService['captureView'] = (viewRef) => {
+  const element = viewRef.current as unknown as HTMLElement;
+  // A phone captures a view at its own size, whatever transforms its parents have.
+  const size = { width: element.offsetWidth, height: element.offsetHeight };
+  return domToJpeg(element, { ...size, scale: CAPTURE_PIXEL_RATIO, quality: 0.92 });
+};
 
 export async function createPreviewServices(simulator: PreviewSimulator): Promise<Services> {
   const { device } = simulator;
