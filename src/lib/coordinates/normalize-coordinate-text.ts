@@ -17,9 +17,10 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
 const SYNTAX_REPLACEMENTS: [RegExp, string][] = [
   // Well-known text puts the east value first, and may end with a height.
   [/^point ?z? ?\( ?([\d.-]+) ([\d.-]+)(?: [\d.-]+)? ?\)$/, 'lon $1; lat $2'],
-  [/^geo:|[ -]?(?:koordinat(?:er)?|coordinates?|position)/g, ' '],
+  [/^geo:|[ -]?(?:koordinat(?:er)?|coordinates?|position|decimal)/g, ' '],
   // A legend such as "(nord, öst)", which Swedish map services put before the values.
-  [/\((?:n|nord|lat), ?(?:e|öst|long?)\)/, ' '],
+  [/(?:^|[ (])(?:n|nord|lat[a-z]*) ?[,/] ?(?:e|öst|lng|lon[a-z]*)[):]/, ' '],
+  [/(^|[ ,;[{])(["'])([^"'°]+)\2/g, '$1$3'],
   [/[()[\]{}<>]/g, ' '],
   [/[/|]| - /g, ';'],
   [/(\d{3}) ?m(?![a-zåäö\d])/g, '$1 '],

@@ -20,13 +20,13 @@ const VALUE_HEADERS: [ColumnRole, RegExp][] = [
   ],
   [
     'rotorDiameter',
-    /rot(?:orns|or)? ?(?:dia|size|storlek|d\b)|^(?:rotor|diameter|diam|rd)(?: m)?$/,
+    /rot(?:orns|or)? ?(?:dia|size|storlek|d\b)|diameter rotor|^(?:rotor|diameter|diam|rd)(?: m)?$/,
   ],
   [
     'totalHeight',
     /(?:tot(?:al)?|tip|spets|max(?:imal|imum)?|overall) ?(?:h.{0,3}jd|h(?:eight|gt|t)?\b)|h.{0,3}jd over mark|height above ground|^(?:total|tip|th)(?: m)?$/,
   ],
-  ['groundElevation', /mark ?(?:h.{0,3}jd|niva)|terrang ?h|^(?:ground|terrain|(?:base )?elev)/],
+  ['groundElevation', /mark ?(?:h.{0,3}jd|niva)|terrang ?h|^(?:ground|terrain|base elev)/],
 ];
 
 const AXIS_HEADERS: [AxisHeader, RegExp][] = [
@@ -41,7 +41,8 @@ const AXIS_HEADERS: [AxisHeader, RegExp][] = [
 const ABOVE_SEA_LEVEL =
   /\bm ?o ?h\b|jdmoh|\b(?:m ?)?a ?m? ?s ?l\b|\bmsl\b|o(?:ver)? hav|sea level|\brh ?(?:2000|70)|plush|altitud/;
 const OTHER_UNIT = /\b(?:ft|feet|fot|km|dm|cm|mm)\b/;
-const UNSPECIFIED_HEIGHT = /^(?:z|h.{0,3}jd|height)\b/;
+const UNSPECIFIED_HEIGHT =
+  /^(?:z|h.{0,3}jd|height|elev|elevation|altitude|tornh.{0,3}jd|tower height)\b/;
 const POSITION = /koord|coord|position|\bwkt\b|geometr|sweref|wgs|\brt ?90/;
 const LABEL_OR_UNIT = /^(?:verk|vindkraftverk|turbine?|wtg|namn|name|id|nr|m|meter|grader|deg)\b/;
 

@@ -113,6 +113,7 @@ describe('refusals', () => {
     ['empty', ' \r\n'],
     ['noTable', 'Verk;N;E'],
     ['tooManyRows', createLayoutTable(2001)],
+    ['tooManyRows', createWorkbook({ Layout: SHEET_ROWS, Wind: new Array(2001).fill([7.5]) })],
     ['tooManyColumns', `${'a;'.repeat(201)}\n${'1;'.repeat(201)}`],
     ['unclosedQuote', 'Verk;N;E\n"V1;6610529;505172\nV2;6608997;505919'],
     ['unsupportedFormat', '%PDF-1.7'],

@@ -135,6 +135,7 @@ describe('dimensions', () => {
     'Navhöjd RH2000',
     'Hub height (ft)',
     'Höjd',
+    'Elevation',
     'Z',
   ])('does not take %j as a size', (header) => {
     expect(readOneTurbine(header, '290').values).toMatchObject({
