@@ -21,3 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 393, height: 852 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 393, height: 100 }),
 }));
+
+// Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder too, but Expo's replaces it
+// here. Loaded without Buffer, as on a phone, the library uses its own decoders.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual<object>('@exodus/bytes/encoding-lite.js');
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+  }
+});
