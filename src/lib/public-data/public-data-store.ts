@@ -72,7 +72,7 @@ export function createPublicDataStore(
     try {
       const meta = await getPublicDataMeta(database);
       isFirstRun = meta === null;
-      store.setState({ meta, importFailed: false });
+      store.setState({ meta, isImporting: isFirstRun, importFailed: false });
       bundledHeader = snapshotHeaderSchema.parse(await bundledData.loadSnapshotHeader());
       if (meta && !isNewer(bundledHeader, meta)) return;
       store.setState({ isImporting: true });
