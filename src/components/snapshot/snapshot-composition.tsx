@@ -7,6 +7,7 @@ import { getPhotoRotationDeg, getSnapshotFrame, isSideways } from '~/lib/ar/snap
 import { createStamp } from '~/lib/ar/snapshot-stamp';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import type { Viewport } from '~/lib/projection/viewport';
+import { useSetting } from '~/lib/settings/use-setting';
 
 import { SnapshotStamp } from './snapshot-stamp';
 import type { PendingSnapshot } from './use-snapshot';
@@ -42,6 +43,7 @@ export function SnapshotComposition({
 }: PendingSnapshot): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const showsOutlines = useSetting((settings) => settings.showsOccludedOutlines);
   const { scene, background } = content;
   const [isBackgroundLoaded, setIsBackgroundLoaded] = useState(background.kind === 'drawn');
   const frame = getSnapshotFrame(content.viewport, content.orientation);
@@ -78,7 +80,7 @@ export function SnapshotComposition({
         )}
         <StaticOverlay scene={scene} viewport={frame.viewport} orientation={frame.orientation} />
         <SnapshotStamp
-          stamp={createStamp(content, frame, t, formatter)}
+          stamp={createStamp({ ...content, showsOutlines }, frame, t, formatter)}
           widthPx={frame.viewport.width}
         />
       </View>

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Typography, type TypographyProps } from '~/components/ui/typography';
 import type { Stamp } from '~/lib/ar/snapshot-stamp';
 
-/** The footer stays on one line by scaling with the picture: this many points a point of type. */
-const FOOTER_WIDTH_TO_FONT_SIZE_RATIO = 40;
+/** The footer's font size follows the picture's width, so that it stays on one line. */
+const FOOTER_WIDTH_TO_FONT_SIZE_RATIO = 41;
 const MAX_FOOTER_FONT_SIZE = 11;
 
 /** A saved picture is the same whatever the phone's text size. */

@@ -30,7 +30,13 @@ function createNearbyTurbine(name, bearingDeg, dimensionsSource = 'registered') 
 
 function stampScene(scene, { conditions = CONDITIONS, rollDeg = 0 } = {}) {
   const frame = getSnapshotFrame(createViewport(390, 844), { headingDeg: 0, pitchDeg: 0, rollDeg });
-  const input = { scene, alternativeName: 'Field', timestampMs: 0, conditions };
+  const input = {
+    scene,
+    alternativeName: 'Field',
+    timestampMs: 0,
+    conditions,
+    showsOutlines: true,
+  };
   return createStamp(input, frame, t, createFormatter('en', 'km', t));
 }
 
@@ -72,6 +78,16 @@ test('names only the nearby projects that are in the picture', () => {
 test("states that a nearby project's sizes are assumed", () => {
   const scene = addNearbyTurbines(SCENE, [createNearbyTurbine('Ahead', 5, 'derived')]);
   expect(stampScene(scene).notes).toContain('Some of their sizes are assumed');
+});
+
+test('explains the outline of what the terrain hides', () => {
+  const turbines = [{ ...SCENE.turbines[0], occludedHeightM: 50 }];
+  expect(stampScene({ ...SCENE, turbines }).notes).toContain('Faint outline: behind terrain');
+});
+
+test('explains the markers of built turbines', () => {
+  const scene = addNearbyTurbines(SCENE, [{ ...createNearbyTurbine('Old', 5), role: 'built' }]);
+  expect(stampScene(scene).notes).toContain('Violet marker: already built');
 });
 
 test('names the alignment method in place of an accuracy', () => {

@@ -32,8 +32,8 @@ export interface Stamp {
   notes: string[];
 }
 
-function listNearbyTurbinesInFrame(
-  scene: Scene,
+function listTurbinesInFrame(
+  turbines: readonly SceneTurbine[],
   { viewport, orientation }: SnapshotFrame,
 ): SceneTurbine[] {
   const camera = createCameraMatrix(orientation);
@@ -48,11 +48,36 @@ function listNearbyTurbinesInFrame(
       );
     });
   }
-  return scene.nearbyTurbines.filter(isInFrame);
+  return turbines.filter(isInFrame);
+}
+
+/** Explains the marks in the picture to someone who has never seen the app. */
+function listLegend(
+  scene: Scene,
+  frame: SnapshotFrame,
+  showsOutlines: boolean,
+  translate: TFunction,
+): string[] {
+  const drawnTurbines = listTurbinesInFrame([...scene.turbines, ...scene.nearbyTurbines], frame);
+  const hasOutlines =
+    showsOutlines && drawnTurbines.some(({ occludedHeightM }) => occludedHeightM > 0);
+  const hasMarkers = listTurbinesInFrame(scene.builtTurbines, frame).some(
+    ({ visibility }) => visibility !== 'hidden',
+  );
+  return [
+    ...(hasOutlines ? [translate('snapshot.stamp.outlines')] : []),
+    ...(hasMarkers ? [translate('snapshot.stamp.builtMarkers')] : []),
+  ];
 }
 
 export function createStamp(
-  { scene, alternativeName, timestampMs, conditions }: StampInput,
+  {
+    scene,
+    alternativeName,
+    timestampMs,
+    conditions,
+    showsOutlines,
+  }: StampInput & { showsOutlines: boolean },
   frame: SnapshotFrame,
   translate: TFunction,
   formatter: Formatter,
@@ -84,7 +109,7 @@ export function createStamp(
       }),
   ];
   const nearby = {
-    turbines: listNearbyTurbinesInFrame(scene, frame),
+    turbines: listTurbinesInFrame(scene.nearbyTurbines, frame),
     maxNameCount: MAX_NEARBY_NAME_COUNT,
   };
   const warnings = conditions?.isPositionTooUncertain
@@ -94,6 +119,10 @@ export function createStamp(
   return {
     title: `${scene.project.name} · ${alternativeName}`,
     facts: facts.filter((fact) => fact !== null),
-    notes: [...warnings, ...listSceneNotes(scene, nearby, translate)],
+    notes: [
+      ...warnings,
+      ...listSceneNotes(scene, nearby, translate),
+      ...listLegend(scene, frame, showsOutlines, translate),
+    ],
   };
 }

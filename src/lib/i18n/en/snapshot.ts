@@ -16,6 +16,8 @@ export const snapshot = {
     fieldOfView: 'Field of view {{horizontal}}° × {{vertical}}°',
     assumedFieldOfView: 'Field of view {{horizontal}}° × {{vertical}}° (assumed)',
     nearestTurbine: 'Nearest turbine {{distance}}, {{height}} tall',
+    outlines: 'Faint outline: behind terrain',
+    builtMarkers: 'Violet marker: already built',
     eyeHeight: 'Eye height {{height}}',
   },
 } as const;

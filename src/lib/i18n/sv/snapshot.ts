@@ -18,6 +18,8 @@ export const snapshot: Translation<'snapshot'> = {
     fieldOfView: 'Synfält {{horizontal}}° × {{vertical}}°',
     assumedFieldOfView: 'Synfält {{horizontal}}° × {{vertical}}° (antaget)',
     nearestTurbine: 'Närmaste verk {{distance}}, totalhöjd {{height}}',
+    outlines: 'Svag kontur: bakom terrängen',
+    builtMarkers: 'Lila markering: redan uppfört',
     eyeHeight: 'Ögonhöjd {{height}}',
   },
 };
