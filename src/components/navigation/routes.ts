@@ -10,7 +10,7 @@ export type ViewParameters = {
 };
 
 export function getMapRoute(projectId?: string): Href {
-  return { pathname: '/map', params: { projectId } };
+  return { pathname: '/', params: { projectId } };
 }
 
 export function getEditorRoute(projectId: string): Href {

@@ -15,7 +15,7 @@ import { usePalette } from '~/theme/theme-provider';
 import { AR_BUTTON_OVERHANG_PX, TAB_ROW_HEIGHT_PX, useTabBarInset } from './use-tab-bar-inset';
 
 export const TAB_ROUTES = [
-  { name: 'map', href: '/map', icon: MapIcon },
+  { name: 'map', href: '/', icon: MapIcon },
   { name: 'projects', href: '/projects', icon: FolderOpen },
   { name: 'info', href: '/info', icon: Info },
 ] as const;
