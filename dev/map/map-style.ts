@@ -136,6 +136,7 @@ function createOverlayLayers(colorScheme: ColorScheme): LayerSpecification[] {
         'icon-image': ['concat', ROTOR_IMAGE_PREFIX, ['get', 'contentColor']],
         'icon-size': ['/', ['get', 'radiusPx'], 16],
         'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
       },
     },
     {

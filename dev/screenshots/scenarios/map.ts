@@ -1,3 +1,5 @@
+import { getDestination } from '~/lib/geo/great-circle';
+
 import type { AppSession } from '../../../test/browser/harness/app-session';
 import { getMapPoint, longPress } from '../../../test/browser/harness/map-driver';
 import { DEFAULT_POSITION } from '../../fixture/default-position';
@@ -42,17 +44,17 @@ export const scenarios: Scenario[] = [
     settings: { mapFilter: 'own' },
     prepare: (app) => app.getByText('map.nearest.noOwnProjects').waitFor(),
   },
-  { name: 'sheet', path: '/map?projectId={Tallåsen}', prepare: waitForSheet },
-  { name: 'sheet-caveats', path: '/map?projectId={Östra Lingonberget}', prepare: waitForSheet },
+  { name: 'sheet', path: '/?projectId={Tallåsen}', prepare: waitForSheet },
+  { name: 'sheet-caveats', path: '/?projectId={Östra Lingonberget}', prepare: waitForSheet },
   {
     name: 'sheet-own',
-    path: '/map?projectId=ridge',
+    path: '/?projectId=ridge',
     ownProjects: [RIDGE_PROJECT],
     prepare: waitForSheet,
   },
   {
     name: 'sheet-end',
-    path: '/map?projectId={Stora Hjortronvidden}',
+    path: '/?projectId={Stora Hjortronvidden}',
     async prepare(app) {
       await app.getByText('map.sheet.sameArea').waitFor();
       await app.page.waitForTimeout(1000);
@@ -72,11 +74,13 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'choice',
+    path: '/?projectId=ridge',
     ownProjects: [RIDGE_PROJECT],
     async prepare(app) {
-      await waitForCards(app);
-      const { x, y } = await getMapPoint(app.page, DEFAULT_POSITION);
-      await app.page.mouse.click(x + 8, y - 10);
+      await waitForSheet(app);
+      await app.page.waitForTimeout(1000);
+      const { x, y } = await getMapPoint(app.page, getDestination(DEFAULT_POSITION, 40, 2250));
+      await app.page.mouse.click(x, y);
       await app.getByText('map.choice.title').waitFor();
     },
   },

@@ -15,6 +15,7 @@ import type { Position } from '~/lib/geo/position';
 import { findViewableProject } from '~/lib/map/nearest-projects';
 import { PROJECT_STATUSES, type ProjectSummary } from '~/lib/projects/project';
 import { useSetting } from '~/lib/settings/use-setting';
+import { useServices } from '~/services/services';
 
 import { useMapSelection } from './map-selection';
 import { MapToolbar } from './map-toolbar';
@@ -43,6 +44,7 @@ export function MapTab({ linkedProjectId }: { linkedProjectId?: string }): React
     ({ mapStatuses }) => mapStatuses.length < PROJECT_STATUSES.length,
   );
   const { selectedProjectId, setSelectedProjectId, region } = useMapSelection();
+  const hasMap = useServices().map !== null;
   const projects = useMapProjects();
   const { mapRef, initialCamera, showProject, recenter } = useMapCamera();
   const { isMapIncomplete, reportLoadError } = useMapAvailability();
@@ -97,16 +99,18 @@ export function MapTab({ linkedProjectId }: { linkedProjectId?: string }): React
         className="absolute inset-x-0"
         style={{ bottom: cardsBottomPx }}
       >
-        <View className="mb-12 mr-5 gap-2.5 self-end">
-          <RoundButton icon={LocateFixed} label={t('map.recenter')} onPress={recenter} />
-          <RoundButton
-            icon={ListFilter}
-            label={t('map.statusFilter.title')}
-            isActive={isStatusFiltered}
-            onPress={() => setOverlay({ kind: 'statusFilter' })}
-            testID="open-status-filter"
-          />
-        </View>
+        {overlay?.kind !== 'project' && hasMap && (
+          <View className="mb-12 mr-5 gap-2.5 self-end">
+            <RoundButton icon={LocateFixed} label={t('map.recenter')} onPress={recenter} />
+            <RoundButton
+              icon={ListFilter}
+              label={t('map.statusFilter.title')}
+              isActive={isStatusFiltered}
+              onPress={() => setOverlay({ kind: 'statusFilter' })}
+              testID="open-status-filter"
+            />
+          </View>
+        )}
         <View onLayout={({ nativeEvent }) => setCardsHeightPx(nativeEvent.layout.height)}>
           <NearestCards projects={projects} onSelect={selectProject} />
         </View>

@@ -78,6 +78,7 @@ export function NearestCards({ projects, onSelect }: NearestCardsProps): ReactEl
   return (
     <ScrollView
       horizontal
+      scrollEnabled={!isLoading}
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="items-end gap-2.5 px-5"
     >

@@ -20,6 +20,7 @@ export function ThemedMap(props: Omit<MapViewProps, 'colorScheme'>): ReactElemen
     <View
       testID="map-unavailable"
       className="flex-1 items-center justify-center gap-1.5 bg-surface-muted px-8"
+      style={{ paddingBottom: props.attributionInsetPx }}
     >
       <IconBadge icon={MapPinOff} color="warning" />
       <Typography variant="heading" className="text-center">

@@ -27,7 +27,7 @@ export interface MapProjects {
 export function useMapProjects(): MapProjects {
   const ownQuery = useProjectSummaries('own');
   const publicQuery = useProjectSummaries('public');
-  const { isImporting, importFailed, retryImport } = usePublicDataStatus();
+  const { sourceDate, importFailed, retryImport } = usePublicDataStatus();
   const mapFilter = useSetting((settings) => settings.mapFilter);
   const mapStatuses = useSetting((settings) => settings.mapStatuses);
   const { selectedProjectId, region } = useMapSelection();
@@ -53,7 +53,8 @@ export function useMapProjects(): MapProjects {
     selectedProject: allProjects.find(({ id }) => id === selectedProjectId) ?? null,
     nearestProjects,
     isLoading:
-      ownQuery.isPending || (!hasPublicProjects && (isImporting || publicQuery.isFetching)),
+      ownQuery.isPending ||
+      (!hasPublicProjects && !importFailed && (sourceDate === null || publicQuery.isFetching)),
     hasFailed: ownQuery.isError || publicQuery.isError || (importFailed && !hasPublicProjects),
     retry() {
       void ownQuery.refetch();

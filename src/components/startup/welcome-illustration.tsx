@@ -20,7 +20,7 @@ const TURBINES = [
 export function WelcomeIllustration(): ReactElement {
   const palette = usePalette();
   return (
-    <View aria-hidden className="min-h-[250px] flex-1">
+    <View aria-hidden className="min-h-[230px] flex-1">
       <Svg
         style={StyleSheet.absoluteFill}
         width="100%"

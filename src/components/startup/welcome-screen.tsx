@@ -20,28 +20,27 @@ export function WelcomeScreen(): ReactElement {
   return (
     <ThemeProvider colorScheme="dark">
       <StatusBar style="light" />
-      <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom + 16 }}>
-        <ScrollView bounces={false} contentContainerClassName="grow" tabIndex={0}>
-          <WelcomeIllustration />
-          <View className="gap-5 px-5 pb-6 pt-2">
-            <View className="gap-1.5">
-              <Typography variant="overline" color="primary">
-                {t('common.appName')}
-              </Typography>
-              <Typography variant="hero" role="heading">
-                {t('startup.headline')}
-              </Typography>
-            </View>
-            <DisclaimerItems />
+      {/* The button scrolls with the text, so that it follows the whole disclaimer on a small screen. */}
+      <ScrollView bounces={false} className="bg-background" contentContainerClassName="grow">
+        <WelcomeIllustration />
+        <View className="gap-5 px-5 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+          <View className="gap-1.5">
+            <Typography variant="overline" color="primary">
+              {t('common.appName')}
+            </Typography>
+            <Typography variant="hero" role="heading">
+              {t('startup.headline')}
+            </Typography>
           </View>
-        </ScrollView>
-        <RaisedButton
-          label={t('startup.accept')}
-          onPress={() => updateSettings({ disclaimerAccepted: true })}
-          className="mx-5 mt-2"
-          testID="accept-disclaimer"
-        />
-      </View>
+          <DisclaimerItems />
+          <RaisedButton
+            label={t('startup.accept')}
+            onPress={() => updateSettings({ disclaimerAccepted: true })}
+            className="mt-2"
+            testID="accept-disclaimer"
+          />
+        </View>
+      </ScrollView>
     </ThemeProvider>
   );
 }

@@ -18,7 +18,7 @@ import { ThemeProvider, useActiveColorScheme, usePalette } from '~/theme/theme-p
 import { RoundButton } from './round-button';
 import { TitleBlock } from './title-block';
 
-const TITLE_LENGTH_FOR_LARGE_TYPE = 18;
+const TITLE_LENGTH_FOR_LARGE_TYPE = 14;
 
 interface SheetProps {
   isOpen: boolean;

@@ -66,13 +66,14 @@ function createProjectMarkers(
 ): MapMarker[] {
   const isFilled = isProspective(project);
   const colors = getMarkerColors(getProjectColor(project, palette), isFilled, palette);
-  if (isSelected) colors.strokeColor = palette.primary;
   // Turbines are about 500 m apart, so their discs shrink with the zoom to stay separate.
   const fullRadiusPx = isFilled ? 13 : 10;
   const radiusPx = isDetailed
     ? Math.min(fullRadiusPx, Math.max(4, 4 * 2 ** (zoom - DETAIL_ZOOM)))
     : fullRadiusPx;
   const positions = isDetailed ? project.turbinePositions : [center];
+  // A selected project with several markers has its outline highlighted instead.
+  if (isSelected && positions.length === 1) colors.strokeColor = palette.primary;
   const captionIndex = isDetailed ? positions.findIndex(({ lat }) => lat === bounds.south) : 0;
 
   return positions.map((position, index) => ({
@@ -126,7 +127,7 @@ export function createMapContent(
         id: project.id,
         kind: 'area',
         positions: getProjectOutline(project.turbinePositions),
-        color: getProjectColor(project, palette),
+        color: isSelected ? palette.primary : getProjectColor(project, palette),
       });
     }
   }

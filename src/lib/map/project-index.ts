@@ -52,7 +52,7 @@ export function createProjectIndex(projects: readonly ProjectSummary[]): Project
   const publicProjects = locatedProjects.filter(({ project }) => project.source === 'public');
 
   const clusterIndex = new Supercluster<LocatedProject, { hasProspectiveProject: boolean }>({
-    radius: 56,
+    radius: 40,
     maxZoom: DETAIL_ZOOM - 2,
     map: ({ project }) => ({ hasProspectiveProject: isProspective(project) }),
     reduce: (cluster, member) => {

@@ -68,6 +68,7 @@ export function MarkerLayers({
             iconColor: ['get', 'contentColor'],
             iconSize: ['*', ['get', 'radiusPx'], 1.7 / ROTOR_IMAGE_SIZE_PX],
             iconAllowOverlap: true,
+            iconIgnorePlacement: true,
           }}
         />
         <SymbolLayer

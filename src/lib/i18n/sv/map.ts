@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const map: Translation<'map'> = {
-  filter: { label: 'Projekt som visas', public: 'Offentliga', own: 'Egna', both: 'Båda' },
+  filter: { label: 'Projekt som visas', public: 'Publika', own: 'Egna', both: 'Båda' },
   offline: 'Offline – kartan kan vara ofullständig',
   recenter: 'Visa min position',
   projectCount_one: '{{total}} projekt',

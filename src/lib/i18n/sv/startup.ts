@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const startup: Translation<'startup'> = {
-  headline: 'Se planerad vindkraft från platsen där du står',
+  headline: 'Se planerade verk från din plats',
   accept: 'Jag förstår',
   failures: {
     database: {
