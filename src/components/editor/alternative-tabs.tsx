@@ -51,10 +51,10 @@ function AlternativeTab({
           isActive ? 'border-primary/45 bg-primary/10' : 'border-transparent',
         )}
       >
-        <Typography variant="tab" color={color} numberOfLines={1} className="max-w-44">
+        <Typography variant="label" color={color} numberOfLines={1} className="max-w-44">
           {name}
         </Typography>
-        <Typography variant="tab" color={color}>{`\u00a0· ${count}`}</Typography>
+        <Typography variant="label" color={color}>{`\u00a0· ${count}`}</Typography>
       </View>
     </Pressable>
   );

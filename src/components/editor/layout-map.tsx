@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUserPosition } from '~/components/location/use-user-position';
 import { ThemedMap } from '~/components/map/themed-map';
+import { useMapAvailability } from '~/components/map/use-map-availability';
 import { getTurbineEditorRoute } from '~/components/navigation/routes';
 import { Typography } from '~/components/ui/typography';
 import { addTurbineAt, canAddTurbine, moveTurbine } from '~/lib/editor/layout-edits';
 import type { Position } from '~/lib/geo/position';
 import { getAlternative, type Turbine } from '~/lib/projects/project';
 import { useServices } from '~/services/services';
+import type { ColorToken } from '~/theme/palettes';
 
 import { useDraftProject, useDraftStore } from './draft-provider';
 import { LimitDialog } from './limit-dialog';
@@ -22,6 +24,16 @@ interface LayoutMapProps {
   attributionInsetPx?: number;
   /** Buttons above Undo. */
   children?: ReactNode;
+}
+
+function MapCaption({ text, color }: { text: string; color: ColorToken }): ReactElement {
+  return (
+    <View className="rounded-md border border-border bg-surface/95 px-3 py-1">
+      <Typography variant="caption" color={color} aria-live="polite">
+        {text}
+      </Typography>
+    </View>
+  );
 }
 
 function openTurbineEditor(turbineId: string): void {
@@ -38,6 +50,7 @@ export function LayoutMap({ attributionInsetPx, children }: LayoutMapProps): Rea
   const canAdd = useDraftProject(canAddTurbine);
   const pins = useTurbinePins(turbines);
   const cameraProps = useLayoutCamera(turbines, userPosition);
+  const { isMapIncomplete, reportLoadError } = useMapAvailability();
   const [isLimitShown, setIsLimitShown] = useState(false);
   // The notice lasts until the next edit, which replaces this array.
   const [turbinesAfterElevationReset, setTurbinesAfterElevationReset] = useState<Turbine[]>();
@@ -49,20 +62,14 @@ export function LayoutMap({ attributionInsetPx, children }: LayoutMapProps): Rea
     store.getState().editLayout((project) => addTurbineAt(project, system.createId(), position));
   }
 
-  // Stable, so that the map's memoized pins do not re-render.
-  const dropPin = useCallback(
-    (turbineId: string, position: Position) => {
-      store.getState().editLayout((project) => {
-        const editedProject = moveTurbine(project, turbineId, position);
-        const turbine = getAlternative(project).turbines.find(({ id }) => id === turbineId);
-        if (turbine?.groundElevationM != null) {
-          setTurbinesAfterElevationReset(getAlternative(editedProject).turbines);
-        }
-        return editedProject;
-      });
-    },
-    [store],
-  );
+  function dropPin(turbineId: string, position: Position): void {
+    const hadElevation = turbines.some(
+      ({ id, groundElevationM }) => id === turbineId && groundElevationM !== null,
+    );
+    store.getState().editLayout((project) => moveTurbine(project, turbineId, position));
+    const { project } = store.getState();
+    if (project && hadElevation) setTurbinesAfterElevationReset(getAlternative(project).turbines);
+  }
 
   return (
     <View className="flex-1" testID="layout-map">
@@ -74,18 +81,16 @@ export function LayoutMap({ attributionInsetPx, children }: LayoutMapProps): Rea
         onPress={addTurbine}
         onPinPress={openTurbineEditor}
         onPinDragEnd={dropPin}
+        onLoadError={reportLoadError}
       />
       {map && (
-        <View pointerEvents="none" className="absolute left-2.5 right-16 top-2.5 items-start">
-          <View className="rounded-md border border-border bg-surface/95 px-3 py-1">
-            <Typography
-              variant="caption"
-              color={isElevationReset ? 'warning' : 'text-secondary'}
-              aria-live="polite"
-            >
-              {t(isElevationReset ? 'editor.elevationCleared' : 'editor.mapHint')}
-            </Typography>
-          </View>
+        <View pointerEvents="none" className="absolute left-2.5 right-16 top-2.5 items-start gap-1">
+          {isMapIncomplete && <MapCaption text={t('map.offline')} color="warning" />}
+          {isElevationReset ? (
+            <MapCaption text={t('editor.elevationCleared')} color="warning" />
+          ) : (
+            <MapCaption text={t('editor.mapHint')} color="text-secondary" />
+          )}
         </View>
       )}
       <View className="absolute right-2.5 top-2.5 gap-2">

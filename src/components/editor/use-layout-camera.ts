@@ -7,6 +7,8 @@ import type { MapCamera, MapRegion, MapViewHandle } from '~/services/map';
 
 /** Clears the hint at the top, the buttons on the right and the height of a pin. */
 const CAMERA_PADDING = { top: 84, right: 68, bottom: 40, left: 40 };
+/** Near enough for the pins of a compact layout to stay apart. */
+const MIN_LAYOUT_RADIUS_M = 250;
 
 interface LayoutCamera {
   ref: RefObject<MapViewHandle | null>;
@@ -18,6 +20,9 @@ function createLayoutCamera(
   turbines: readonly Position[],
   userPosition: Position | null,
 ): MapCamera {
+  if (turbines.length > 1) {
+    return createFittingCamera(turbines, CAMERA_PADDING, MIN_LAYOUT_RADIUS_M);
+  }
   const isCenteredOnUser = turbines.length === 0 && userPosition !== null;
   return createFittingCamera(isCenteredOnUser ? [userPosition] : turbines, CAMERA_PADDING);
 }

@@ -3,10 +3,10 @@ import type { Translation } from '../translation';
 export const editor: Translation<'editor'> = {
   ownProject: 'Eget projekt',
   newTitle: 'Nytt projekt',
-  editTitle: 'Ändra projekt',
+  editTitle: 'Redigera',
   untitled: 'Namnlöst projekt',
   name: 'Namn',
-  namePlaceholder: 'Ge projektet ett namn',
+  namePlaceholder: 'Projektets namn',
   notes: 'Anteckningar',
   notesPlaceholder: 'Villkor, markägare, öppna frågor…',
   saveFailed: 'Det gick inte att spara. Dina ändringar finns kvar, så försök igen.',
@@ -98,13 +98,13 @@ export const editor: Translation<'editor'> = {
   discardProjectBody: 'Det du har ändrat i projektet är inte sparat.',
   discardTurbineBody: 'Det du har angett för verket är inte sparat.',
   discard: 'Släng',
-  keepEditing: 'Fortsätt ändra',
+  keepEditing: 'Fortsätt redigera',
 
   draftTitle: 'Osparat utkast',
   draftBody: '”{{name}}” har ändringar som aldrig sparades.',
   draftConflictBody:
     '”{{name}}” har ändringar som aldrig sparades. Gör klart eller släng det utkastet först.',
-  continueDraft: 'Fortsätt ändra',
+  continueDraft: 'Fortsätt redigera',
   discardDraft: 'Släng utkastet',
   later: 'Senare',
 
