@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { useServices } from '~/services/services';
+import { useIsOnline } from '~/services/use-system-state';
 
 interface MapAvailability {
   /** The phone is offline, or the map has failed to load something since it went online. */
@@ -9,8 +9,12 @@ interface MapAvailability {
 }
 
 export function useMapAvailability(): MapAvailability {
-  const { system } = useServices();
-  const [isMapIncomplete, setIsMapIncomplete] = useState(false);
-  useEffect(() => system.watchIsOnline((isOnline) => setIsMapIncomplete(!isOnline)), [system]);
-  return { isMapIncomplete, reportLoadError: () => setIsMapIncomplete(true) };
+  const isOnline = useIsOnline();
+  const [hasLoadError, setHasLoadError] = useState(false);
+  // The lost connection explains an error while offline, so the banner ends when it returns.
+  if (!isOnline && hasLoadError) setHasLoadError(false);
+  return {
+    isMapIncomplete: !isOnline || hasLoadError,
+    reportLoadError: () => setHasLoadError(true),
+  };
 }
