@@ -6,7 +6,8 @@ import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
 import { getTipHeightM, type Turbine } from '~/lib/projects/project';
 
 export const MIN_PITCH_DEG = -15;
-export const MAX_PITCH_DEG = 45;
+/** Beyond this the sectors of the landscape stray over 2 px from the projection. */
+export const MAX_PITCH_DEG = 25;
 
 /** A project wider than this does not fit the view, so the view starts on its nearest turbine. */
 const MAX_CENTERED_SPAN_DEG = 40;
