@@ -69,6 +69,10 @@ function paintTurbine({ context, camera, viewport }: Painter, turbine: BuiltTurb
     return new Path2D(points.includes(null) ? '' : formatPolygon(points as ScreenPoint[]));
   };
   for (const { body, shade } of createTurbineShapes(turbine, turbine.distanceM % 120)) {
+    // Without an edge, a distant turbine vanishes against the pale sky and cannot be aimed at.
+    context.strokeStyle = `${TURBINE_COLORS.outline}99`;
+    context.lineWidth = 0.8;
+    body.forEach((polygon) => context.stroke(createPath(polygon)));
     context.fillStyle = TURBINE_COLORS.body;
     body.forEach((polygon) => context.fill(createPath(polygon)));
     context.fillStyle = TURBINE_COLORS.shade;
