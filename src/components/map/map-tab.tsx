@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -25,6 +24,7 @@ import { ProjectChoiceSheet } from './project-choice-sheet';
 import { ProjectMap } from './project-map';
 import { ProjectSearch } from './project-search';
 import { StatusFilterSheet } from './status-filter-sheet';
+import { useLinkedProject } from './use-linked-project';
 import { useMapAvailability } from './use-map-availability';
 import { useMapCamera } from './use-map-camera';
 import { useMapProjects } from './use-map-projects';
@@ -35,8 +35,7 @@ type Overlay =
   | { kind: 'choice'; projects: ProjectSummary[] }
   | { kind: 'point'; position: Position };
 
-/** `linkedProjectId` is a project that another screen asks the map to show. */
-export function MapTab({ linkedProjectId }: { linkedProjectId?: string }): ReactElement {
+export function MapTab(): ReactElement {
   const { t } = useTranslation();
   const windowHeight = useWindowDimensions().height;
   const cardsBottomPx = useTabBarInset() + AR_BUTTON_OVERHANG_PX + 4;
@@ -63,14 +62,7 @@ export function MapTab({ linkedProjectId }: { linkedProjectId?: string }): React
     else if (tappedProjects[0]) selectProject(tappedProjects[0]);
   }
 
-  const linkedProject = projects.allProjects.find(({ id }) => id === linkedProjectId);
-  const openLinkedProject = useEffectEvent((project: ProjectSummary) => {
-    selectProject(project);
-    router.setParams({ projectId: undefined });
-  });
-  useEffect(() => {
-    if (linkedProject) openLinkedProject(linkedProject);
-  }, [linkedProject]);
+  useLinkedProject(projects.allProjects, selectProject);
 
   return (
     <View className="flex-1 bg-background">
