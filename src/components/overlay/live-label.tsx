@@ -8,7 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
-import { getLabelTransform, type PlacedLabel } from '~/lib/overlay/label-layout';
+import type { PlacedLabel } from '~/lib/overlay/label-layout';
+import { getLabelTransform } from '~/lib/overlay/label-pose';
 import type { CameraMatrix } from '~/lib/projection/camera';
 import type { Viewport } from '~/lib/projection/viewport';
 

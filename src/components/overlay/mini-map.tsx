@@ -17,6 +17,7 @@ const SIZE_PX = 92;
 const RADIUS_PX = SIZE_PX / 2;
 const PLOT_RADIUS_PX = RADIUS_PX - 8;
 const MIN_RANGE_M = 300;
+const RANGE_MARGIN_RATIO = 1.25;
 
 interface MiniMapProps {
   scene: Scene;
@@ -35,13 +36,12 @@ function createDotsPath(turbines: readonly SceneTurbine[], rangeM: number): stri
     .join('');
 }
 
-/** North is up. Turbines beyond the view range lie on the rim, which shows the way to them. */
+/** North is up, and the open project sets the scale. Farther turbines lie on the rim. */
 const TurbinePlot = memo(function TurbinePlot({ scene }: { scene: Scene }): ReactElement {
   const { formatCompassPoint } = useFormatter();
   const rangeM = Math.max(
     MIN_RANGE_M,
-    scene.turbines.at(-1)?.distanceM ?? 0,
-    scene.nearbyTurbines.at(-1)?.distanceM ?? 0,
+    RANGE_MARGIN_RATIO * (scene.turbines.at(-1)?.distanceM ?? 0),
   );
   const builtTurbines = scene.builtTurbines.filter(({ distanceM }) => distanceM <= rangeM);
   const dotGroups = [

@@ -14,14 +14,17 @@ import { OVERLAY_PALETTE, PANEL_COLOR } from './overlay-colors';
 
 const ICONS = { left: ChevronLeft, right: ChevronRight, up: ChevronUp, down: ChevronDown };
 
-/** The share of the screen's height, around its centre, that the controls leave free. */
-const FREE_HEIGHT_SHARE = 0.5;
+/** The controls take up to this much at the top and at the bottom of the screen. */
+const CONTROLS_HEIGHT_PX = 240;
+
+/** Two arrows fit end to end in this length. */
+const MIN_FREE_HEIGHT_PX = 216;
 
 /** The side arrows sit below the horizon of a level camera, where they cover no turbine. */
 const SIDE_STYLES: Record<EdgeSide, ViewStyle> = {
   left: { left: 0, top: '64%' },
   right: { right: 0, top: '64%', flexDirection: 'row-reverse' },
-  up: { top: '14%', alignSelf: 'center' },
+  up: { top: 0, alignSelf: 'center' },
   down: { bottom: 0, alignSelf: 'center' },
 };
 
@@ -36,7 +39,7 @@ export function OffScreenArrows({ counts, viewport, rollDeg }: OffScreenArrowsPr
   const { t } = useTranslation();
   const quarterTurnCount = Math.round(rollDeg / 90);
   const freeWidth = viewport.width - 20;
-  const freeHeight = viewport.height * FREE_HEIGHT_SHARE;
+  const freeHeight = Math.max(MIN_FREE_HEIGHT_PX, viewport.height - 2 * CONTROLS_HEIGHT_PX);
   const [width, height] =
     quarterTurnCount % 2 === 0 ? [freeWidth, freeHeight] : [freeHeight, freeWidth];
   const frame = {

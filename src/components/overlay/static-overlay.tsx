@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 
 import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
 import { drawTurbines } from '~/lib/overlay/drawing';
-import { getLabelCenter } from '~/lib/overlay/label-layout';
+import { getLabelCenter } from '~/lib/overlay/label-pose';
 import { listDrawnTurbines } from '~/lib/overlay/overlay-plan';
 import { type CameraMatrix, createCameraMatrix } from '~/lib/projection/camera';
 import type { Viewport } from '~/lib/projection/viewport';

@@ -8,10 +8,10 @@ import type { SceneTurbine } from '~/lib/scene/scene';
 import { useSetting } from '~/lib/settings/use-setting';
 import { MAX_FONT_SCALE } from '~/theme/fonts';
 
-// The layout precedes rendering, so it sizes each box from an upper bound of the font's advances.
-const CHARACTER_WIDTH_PX = 6.9;
+// The layout precedes rendering, so it sizes each box from the font's mean advance.
+const CHARACTER_WIDTH_PX = 6.1;
 const LINE_HEIGHT_PX = 16;
-const HORIZONTAL_PADDING_PX = 8;
+const HORIZONTAL_PADDING_PX = 12;
 const VERTICAL_PADDING_PX = 8;
 const ICON_WIDTH_PX = 16;
 

@@ -5,7 +5,7 @@ import { wrapDegrees } from '~/lib/geo/angles';
 import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
 
 /** With a position fix each second, this keeps a screen under four React commits a second. */
-export const SAMPLE_INTERVAL_MS = 400;
+const SAMPLE_INTERVAL_MS = 400;
 
 const MIN_CHANGE_DEG = 0.3;
 

@@ -1,11 +1,8 @@
 import { RADIANS_PER_DEGREE, wrapDegrees } from '~/lib/geo/angles';
-import { type CameraMatrix, projectDirection, type ScreenPoint } from '~/lib/projection/camera';
 import { createDirection, type Direction } from '~/lib/projection/direction';
 import { getPlacedElevationDeg } from '~/lib/projection/placement';
 import { getDiagonalFovDeg, type Viewport } from '~/lib/projection/viewport';
 import type { SceneTurbine } from '~/lib/scene/scene';
-
-import { formatAngle, type ViewTransform } from './tile-pose';
 
 export interface PlacedLabel {
   sceneTurbine: SceneTurbine;
@@ -40,6 +37,9 @@ const MAX_OBSTACLE_COUNT = 60;
 /** How far a turbine near the edge of a pitched view leans, in pixels across for each pixel up. */
 const MAX_LEAN = 0.35;
 
+/** How far a line of equal elevation slopes at the edge of the view, over that elevation's tangent. */
+const MAX_SLOPE_RATIO = 0.6;
+
 function getTipElevationRad(sceneTurbine: SceneTurbine): number {
   return getPlacedElevationDeg(sceneTurbine, sceneTurbine.tipHeightM) * RADIANS_PER_DEGREE;
 }
@@ -66,7 +66,7 @@ function getRequiredRiseRad(
     Math.cos(elevationRad) *
     focalLengthPx;
   const meanWidthPx = (first.widthPx + second.widthPx) / 2;
-  const slope = Math.tan(elevationRad);
+  const slope = MAX_SLOPE_RATIO * Math.tan(elevationRad);
   const risePx = Math.min(
     first.heightPx * (1 + slope * slope) + GAP_PX + slope * gapPx,
     meanWidthPx * 1.2,
@@ -114,14 +114,11 @@ function getClearStemLengthPx(
 }
 
 /**
- * Gives labels to `turbines`, sorted nearest first, until there is no room. Positions are
- * directions that do not depend on the camera, so no label appears or moves during a pan.
+ * Gives labels to `turbines`, sorted nearest first, until there is no room: first the open
+ * project's visible ones, then its hidden ones, then those of other projects.
  */
-export function layOutLabels(
-  turbines: readonly SceneTurbine[],
-  options: LabelOptions,
-): PlacedLabel[] {
-  const { viewport, getWidthPx, showsOutlines, selectedTurbineId } = options;
+function placeLabels(turbines: readonly SceneTurbine[], options: LabelOptions): PlacedLabel[] {
+  const { viewport, getWidthPx, showsOutlines } = options;
   const { focalLengthPx } = viewport;
   const fovRad = getDiagonalFovDeg(viewport) * RADIANS_PER_DEGREE;
   const visibleTurbines = turbines.filter(
@@ -132,9 +129,14 @@ export function layOutLabels(
       role === 'viewed' && visibility === 'hidden' && (showsOutlines || occludedHeightM === 0),
   );
   const obstacles = visibleTurbines.slice(0, MAX_OBSTACLE_COUNT);
+  const candidates = [
+    ...visibleTurbines.filter(({ role }) => role === 'viewed'),
+    ...hiddenTurbines,
+    ...visibleTurbines.filter(({ role }) => role === 'nearby'),
+  ];
   const labels: PlacedLabel[] = [];
 
-  for (const sceneTurbine of visibleTurbines.concat(hiddenTurbines)) {
+  for (const sceneTurbine of candidates) {
     const neighbors = labels.filter(
       (label) => getBearingGapRad(label.sceneTurbine, sceneTurbine) < fovRad,
     );
@@ -154,47 +156,30 @@ export function layOutLabels(
       stemLengthPx += (clearElevationRad - label.elevationRad) * focalLengthPx + 1;
     }
   }
-
-  const selected = turbines.find(({ turbine }) => turbine.id === selectedTurbineId);
-  if (!selected || labels.some(({ sceneTurbine }) => sceneTurbine === selected)) return labels;
-  const selectedLabel = createLabel(selected, getWidthPx(selected), MIN_STEM_LENGTH_PX, options);
-  return [
-    selectedLabel,
-    ...labels.filter((label) => !isColliding(label, selectedLabel, focalLengthPx)),
-  ];
+  return labels;
 }
 
-/** Returns the centre of a label, or null when it is over `reachPx` outside the viewport. */
-export function getLabelCenter(
-  direction: Direction,
-  reachPx: number,
-  camera: CameraMatrix,
-  viewport: Viewport,
-): ScreenPoint | null {
-  'worklet';
-  const center = projectDirection(direction, camera, viewport);
-  const isOnScreen =
-    center !== null &&
-    Math.abs(center.x - viewport.width / 2) < viewport.width / 2 + reachPx &&
-    Math.abs(center.y - viewport.height / 2) < viewport.height / 2 + reachPx;
-  return isOnScreen ? center : null;
-}
-
-/** Moves a label from the origin to its centre, level with the horizon. Null when off the screen. */
-export function getLabelTransform(
-  direction: Direction,
-  reachPx: number,
-  camera: CameraMatrix,
-  rollDeg: number,
-  viewport: Viewport,
-): ViewTransform | null {
-  'worklet';
-  const center = getLabelCenter(direction, reachPx, camera, viewport);
-  return (
-    center && [
-      { translateX: center.x },
-      { translateY: center.y },
-      { rotate: formatAngle(-rollDeg * RADIANS_PER_DEGREE) },
-    ]
-  );
+/**
+ * Returns the labels highest first, the order in which no stem is painted over a label. Their
+ * positions are directions that do not depend on the camera, so none appears or moves in a pan.
+ */
+export function layOutLabels(
+  turbines: readonly SceneTurbine[],
+  options: LabelOptions,
+): PlacedLabel[] {
+  let labels = placeLabels(turbines, options);
+  const selected = turbines.find(({ turbine }) => turbine.id === options.selectedTurbineId);
+  if (selected && !labels.some(({ sceneTurbine }) => sceneTurbine === selected)) {
+    const selectedLabel = createLabel(
+      selected,
+      options.getWidthPx(selected),
+      MIN_STEM_LENGTH_PX,
+      options,
+    );
+    labels = labels.filter(
+      (label) => !isColliding(label, selectedLabel, options.viewport.focalLengthPx),
+    );
+    labels.push(selectedLabel);
+  }
+  return labels.sort((first, second) => second.elevationRad - first.elevationRad);
 }

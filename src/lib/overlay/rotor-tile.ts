@@ -6,7 +6,7 @@ import type { Viewport } from '~/lib/projection/viewport';
 import type { SceneTurbine } from '~/lib/scene/scene';
 import { getRotorPeriodMs, getRotorPhaseDeg } from '~/lib/turbine-drawing/turbine-shapes';
 
-import { formatAngle, type TileFrame, type ViewTransform } from './tile-pose';
+import { createPerspective, formatAngle, type TileFrame, type ViewTransform } from './tile-pose';
 
 interface RotorRotation {
   phaseDeg: number;
@@ -30,22 +30,33 @@ export interface RotorTile {
 const MAX_TOWER_ANGLE_RAD = 25 * RADIANS_PER_DEGREE;
 const MAX_ROTOR_ANGLE_RAD = 35 * RADIANS_PER_DEGREE;
 
+/** The platforms' perspective error grows with `focalLengthPx · tan²(angle)`, and is 2 px here. */
+const MAX_PERSPECTIVE_SHIFT_PX = 280;
+
 /** A rotor larger than the viewport is drawn smaller and magnified, which blurs it. */
 const MAX_MAGNIFICATION = 1.8;
+
+/** Returns the largest angle between the hub and a point within `offsetM` of it. */
+function getMaxAngleRad(offsetM: number, hubDistanceM: number): number {
+  return Math.asin(Math.min(1, offsetM / hubDistanceM));
+}
 
 /** Returns null when the rotor looks too large to turn in one tile. */
 export function createRotorTile(sceneTurbine: SceneTurbine, viewport: Viewport): RotorTile | null {
   const { turbine, hubDirection, bearingDeg } = sceneTurbine;
   const hubDistanceM = Math.sqrt(getDotProduct(hubDirection, hubDirection));
-  const rotorAngleRad = Math.asin(Math.min(1, turbine.rotorDiameterM / 2 / hubDistanceM));
+  const rotorAngleRad = getMaxAngleRad(turbine.rotorDiameterM / 2, hubDistanceM);
   const truePixelsPerMeter = viewport.focalLengthPx / hubDistanceM;
   const maxRotorSidePx = Math.sqrt(viewport.width * viewport.height);
   const magnification = Math.max(1, (turbine.rotorDiameterM * truePixelsPerMeter) / maxRotorSidePx);
-  if (rotorAngleRad > MAX_ROTOR_ANGLE_RAD || magnification > MAX_MAGNIFICATION) return null;
+  const canTurn =
+    rotorAngleRad <= MAX_ROTOR_ANGLE_RAD &&
+    viewport.focalLengthPx * Math.tan(rotorAngleRad) ** 2 <= MAX_PERSPECTIVE_SHIFT_PX &&
+    magnification <= MAX_MAGNIFICATION;
+  if (!canTurn) return null;
 
   const hubElevationDeg = getPlacedElevationDeg(sceneTurbine, turbine.hubHeightM);
-  const towerAngleRad =
-    (hubElevationDeg - getPlacedElevationDeg(sceneTurbine, 0)) * RADIANS_PER_DEGREE;
+  const towerAngleRad = getMaxAngleRad(turbine.hubHeightM, hubDistanceM);
   const includesTower =
     towerAngleRad <= MAX_TOWER_ANGLE_RAD &&
     turbine.hubHeightM * truePixelsPerMeter <= Math.max(viewport.width, viewport.height);
@@ -57,7 +68,7 @@ export function createRotorTile(sceneTurbine: SceneTurbine, viewport: Viewport):
     },
     pixelsPerMeter: truePixelsPerMeter / magnification,
     elevationTransform: [
-      { perspective: viewport.focalLengthPx },
+      createPerspective(viewport.focalLengthPx),
       { rotateX: formatAngle(hubElevationDeg * RADIANS_PER_DEGREE) },
       { scaleX: magnification },
       { scaleY: magnification },

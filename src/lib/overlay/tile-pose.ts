@@ -81,6 +81,12 @@ export function formatAngle(angleRad: number): string {
   return `${angleRad.toFixed(6)}rad`;
 }
 
+/** Android's conversion makes a perspective distance 0.6% longer than on iOS. This splits the error. */
+export function createPerspective(distancePx: number): { perspective: number } {
+  'worklet';
+  return { perspective: distancePx / 1.003 };
+}
+
 /*
  * The homography takes three nested views: position, tilt and spin, from the outside in. Android
  * decomposes each view's matrix and drops its skew and its z translation, which one combined
@@ -100,7 +106,7 @@ export function getTiltTransform(pose: TilePose, focalLengthPx: number): ViewTra
   'worklet';
   const secant = 1 / Math.cos(pose.tiltRad);
   return [
-    { perspective: focalLengthPx * secant * secant },
+    createPerspective(focalLengthPx * secant * secant),
     { rotateY: formatAngle(-pose.tiltRad) },
     { scaleX: secant * secant * secant },
     { scaleY: secant },
