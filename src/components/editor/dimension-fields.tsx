@@ -34,7 +34,9 @@ export function DimensionFields({ initialSize, turbineCount }: DimensionFieldsPr
   }
 
   function applyPreset(preset: TurbineDimensions): void {
-    setValue('dimensions', createDimensionsTexts(preset), { shouldDirty: true });
+    setValue('dimensions', createDimensionsTexts(preset, t('editor.decimalSeparator')), {
+      shouldDirty: true,
+    });
     void trigger('dimensions');
   }
 

@@ -8,7 +8,7 @@ import { Notice } from '~/components/ui/notice';
 import { TextButton } from '~/components/ui/text-button';
 import { Typography } from '~/components/ui/typography';
 import type { CoordinateAxis } from '~/lib/coordinates/coordinate-result';
-import { parseCoordinatePair, parseSingleValue } from '~/lib/coordinates/parse-coordinates';
+import { parseCoordinatePair } from '~/lib/coordinates/parse-coordinates';
 import type { FormErrorCode } from '~/lib/editor/form-schemas';
 import { createPositionTexts, findPastedPair } from '~/lib/editor/turbine-form';
 import { isWithinBounds, type Position, SWEDEN_BOUNDS } from '~/lib/geo/position';
@@ -18,8 +18,8 @@ import { FormTextField } from './form-text-field';
 import { useEnteredPosition, useTurbineForm } from './turbine-form-context';
 
 const AXIS_FIELDS = [
-  { axis: 'lat', otherAxis: 'lon', labelKey: 'editor.latitude', unitKey: 'editor.northUnit' },
-  { axis: 'lon', otherAxis: 'lat', labelKey: 'editor.longitude', unitKey: 'editor.eastUnit' },
+  { axis: 'lat', otherAxis: 'lon', labelKey: 'editor.latitude' },
+  { axis: 'lon', otherAxis: 'lat', labelKey: 'editor.longitude' },
 ] as const;
 
 export function PositionFields(): ReactElement {
@@ -54,14 +54,13 @@ export function PositionFields(): ReactElement {
   return (
     <View className="gap-1">
       <View className="flex-row gap-3">
-        {AXIS_FIELDS.map(({ axis, otherAxis, labelKey, unitKey }) => (
+        {AXIS_FIELDS.map(({ axis, otherAxis, labelKey }) => (
           <FormTextField
             key={axis}
             control={control}
             name={`position.${axis}`}
             rules={{ deps: `position.${otherAxis}` }}
             label={t(labelKey)}
-            suffix={parseSingleValue(texts[axis]).value?.isGrid ? 'm' : t(unitKey)}
             // A number pad would filter letters, spaces and symbols out of a paste on Android,
             // which shows its full keyboard for this type.
             keyboardType="numbers-and-punctuation"

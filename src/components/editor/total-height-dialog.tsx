@@ -30,7 +30,9 @@ export function TotalHeightDialog({ onClose }: { onClose: () => void }): ReactEl
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(totalHeightFormSchema),
     mode: 'onChange',
-    defaultValues: { totalHeightM: formatFieldNumber(currentHeightM) },
+    defaultValues: {
+      totalHeightM: formatFieldNumber(currentHeightM, t('editor.decimalSeparator')),
+    },
   });
   const values = totalHeightFormSchema.safeParse(useWatch({ control })).data;
   const size = values && deriveDimensions(values);
@@ -52,9 +54,7 @@ export function TotalHeightDialog({ onClose }: { onClose: () => void }): ReactEl
             key={heightM}
             label={formatHeight(heightM)}
             isSelected={heightM === values?.totalHeightM}
-            onPress={() =>
-              setValue('totalHeightM', formatFieldNumber(heightM), { shouldValidate: true })
-            }
+            onPress={() => setValue('totalHeightM', String(heightM), { shouldValidate: true })}
           />
         ))}
       </View>

@@ -57,7 +57,7 @@ export function TurbineForm({
   const form = useForm({
     resolver: zodResolver(turbineFormSchema),
     mode: 'onChange',
-    defaultValues: createTurbineFormTexts(initialTurbine),
+    defaultValues: createTurbineFormTexts(initialTurbine, t('editor.decimalSeparator')),
   });
   const { handleSubmit, trigger, formState } = form;
   const { discardDialog, leaveScreen } = useDiscardGuard({

@@ -1,7 +1,8 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -30,8 +31,7 @@ export const OwnProjectRow = memo(function OwnProjectRow({
   const palette = usePalette();
   const captions = useProjectCaptions(summary);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedProjectId, setSwipedProjectId] = useState<string | null>(null);
-  const isSwiped = swipedProjectId === summary.id;
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [summary.id]);
 
   // FlashList reuses this component for other projects, which must not inherit an open swipe.
   useEffect(() => swipeableRef.current?.reset(), [summary.id]);
@@ -67,8 +67,8 @@ export const OwnProjectRow = memo(function OwnProjectRow({
         overshootRight={false}
         containerStyle={{ overflow: 'visible' }}
         renderRightActions={() => deleteAction}
-        onSwipeableOpenStartDrag={() => setSwipedProjectId(summary.id)}
-        onSwipeableClose={() => setSwipedProjectId(null)}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
         testID={`project-swipe-${summary.id}`}
       >
         <Pressable
@@ -84,7 +84,7 @@ export const OwnProjectRow = memo(function OwnProjectRow({
         >
           <LayoutThumbnail positions={summary.turbinePositions} />
           <View className="flex-1 gap-0.5">
-            <Typography variant="heading" numberOfLines={2}>
+            <Typography variant="heading" numberOfLines={3}>
               {summary.name}
             </Typography>
             <Typography variant="caption" color="text-secondary">

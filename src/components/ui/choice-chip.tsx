@@ -31,7 +31,7 @@ export function ChoiceChip({
         onPress();
       }}
       className={clsx(
-        'min-h-11 min-w-11 grow items-center justify-center rounded-full border px-2 active:opacity-60',
+        'min-h-11 min-w-11 grow items-center justify-center rounded-full border px-1 active:opacity-60',
         isSelected ? 'border-primary bg-primary/10' : 'border-border bg-surface',
       )}
     >

@@ -8,7 +8,7 @@ import {
 } from './turbine-form';
 
 const turbine = COPIED_PROJECT.alternatives[0].turbines[1];
-const texts = createTurbineFormTexts(turbine);
+const texts = createTurbineFormTexts(turbine, ',');
 
 function submitForm(changes) {
   return applyTurbineForm(turbine, turbineFormSchema.parse({ ...texts, ...changes }));

@@ -1,6 +1,7 @@
 import { parseCoordinatePair } from '~/lib/coordinates/parse-coordinates';
 import { getDistanceM } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
+import { parseDecimal } from '~/lib/numbers/parse-decimal';
 import type { TurbineValues } from '~/lib/projects/create-project';
 import type { TurbineDimensions } from '~/lib/projects/project';
 
@@ -19,29 +20,35 @@ function roundForField(value: number): number {
   return Number(value.toFixed(FIELD_DECIMAL_COUNT));
 }
 
-/** Uses a decimal point in both languages, as `formatPosition` does. */
-export function formatFieldNumber(value: number | null): string {
-  return value === null ? '' : String(roundForField(value));
+/** Writes no thousands separator, since `parseDecimal` reads a comma as the decimal one. */
+export function formatFieldNumber(value: number | null, decimalSeparator: string): string {
+  return value === null ? '' : String(roundForField(value)).replace('.', decimalSeparator);
 }
 
+/** Uses decimal points in both languages, as `formatPosition` does. */
 export function createPositionTexts({ lat, lon }: Position): PositionTexts {
-  return { lat: formatFieldNumber(lat), lon: formatFieldNumber(lon) };
+  return { lat: formatFieldNumber(lat, '.'), lon: formatFieldNumber(lon, '.') };
 }
 
 export function createDimensionsTexts(
   dimensions: TurbineDimensions,
+  decimalSeparator: string,
 ): TurbineFormTexts['dimensions'] {
   return {
-    hubHeightM: formatFieldNumber(dimensions.hubHeightM),
-    rotorDiameterM: formatFieldNumber(dimensions.rotorDiameterM),
+    hubHeightM: formatFieldNumber(dimensions.hubHeightM, decimalSeparator),
+    rotorDiameterM: formatFieldNumber(dimensions.rotorDiameterM, decimalSeparator),
   };
 }
 
-export function createTurbineFormTexts(initial: InitialTurbine): TurbineFormTexts {
+export function createTurbineFormTexts(
+  initial: InitialTurbine,
+  decimalSeparator: string,
+): TurbineFormTexts {
   return {
     position: 'lat' in initial ? createPositionTexts(initial) : { lat: '', lon: '' },
-    dimensions: createDimensionsTexts(initial),
-    groundElevationM: 'lat' in initial ? formatFieldNumber(initial.groundElevationM) : '',
+    dimensions: createDimensionsTexts(initial, decimalSeparator),
+    groundElevationM:
+      'lat' in initial ? formatFieldNumber(initial.groundElevationM, decimalSeparator) : '',
     appliesSizeToAll: false,
   };
 }
@@ -100,5 +107,5 @@ export function isElevationStale(
 ): boolean {
   if (!('lat' in initial) || initial.groundElevationM === null) return false;
   const isMoved = getDistanceM(initial, position) > MAX_SAME_GROUND_DISTANCE_M;
-  return isMoved && elevationText === formatFieldNumber(initial.groundElevationM);
+  return isMoved && parseDecimal(elevationText) === roundForField(initial.groundElevationM);
 }
