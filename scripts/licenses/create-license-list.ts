@@ -73,7 +73,7 @@ function readPackage(directory: string): LicensedPackage {
   const authorName = (typeof author === 'object' ? author.name : author)?.replace(/\s*[<(].*/, '');
   return {
     name,
-    license: isFont ? 'OFL-1.1' : license,
+    license: isFont ? license.replace('MIT AND ', '') : license,
     copyright:
       [...new Set(copyrightLines.map((line) => line.replace(/^[\s#*>]+/, '').trim()))].join('\n') ||
       (authorName ? `Copyright ${authorName}` : ''),
@@ -85,7 +85,12 @@ function readPackage(directory: string): LicensedPackage {
 function unwrapParagraphs(text: string): string {
   return text
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/-{4,}/g, '').replace(/\s+/g, ' ').trim())
+    .map((paragraph) =>
+      paragraph
+        .replace(/[-=]{4,}/g, '')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    )
     .filter(Boolean)
     .join('\n\n');
 }

@@ -6,7 +6,7 @@ import type { Scenario } from '../scenario';
 type TextKey = Parameters<AppSession['getByText']>[0];
 
 const INFO = { path: '/info' };
-const RIDGE_SHEET = { path: '/map?projectId=ridge', ownProjects: [RIDGE_PROJECT] };
+const RIDGE_SHEET = { path: '/?projectId=ridge', ownProjects: [RIDGE_PROJECT] };
 
 function scrollToSection(key: TextKey): Scenario['prepare'] {
   return (app) => app.getByRole('heading', key).evaluate((heading) => heading.scrollIntoView());
@@ -23,7 +23,7 @@ function refreshFrom(snapshotScenario: SnapshotScenario, testId: string): Scenar
 
 async function saveOfflineMap(app: AppSession): Promise<void> {
   await app.page.getByTestId('offline-map-button').click();
-  await app.page.getByTestId('offline-map-saved').waitFor();
+  await app.page.getByTestId('offline-map-saved').scrollIntoViewIfNeeded();
 }
 
 export const scenarios: Scenario[] = [

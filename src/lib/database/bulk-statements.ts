@@ -18,11 +18,12 @@ export async function insertRows<Table extends keyof DatabaseSchema>(
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) return;
-  const columnNames = Object.keys(firstRow);
+  const columnNames = Object.keys(firstRow) as (keyof typeof firstRow & string)[];
   const columns = sql.join(columnNames.map((name) => sql.id(name)));
-  const values = sql.join(columnNames.map((name) => sql`value ->> ${sql.lit(name)}`));
+  const values = sql.join(columnNames.map((_, index) => sql`value ->> ${sql.lit(index)}`));
+  const tuples = rows.map((row) => columnNames.map((name) => row[name]));
   await sql`
     INSERT INTO ${sql.table(table)} (${columns})
-    SELECT ${values} FROM json_each(${JSON.stringify(rows)})
+    SELECT ${values} FROM json_each(${JSON.stringify(tuples)})
   `.execute(database);
 }

@@ -33,7 +33,7 @@ export const info: Translation<'info'> = {
     geoidModel: { title: 'Havsnivå', credit: 'Geoidmodellen EGM96, NGA och NASA', date: '1996' },
   },
   refresh: {
-    button: 'Uppdatera offentliga data',
+    button: 'Uppdatera data',
     importing: 'Läser in offentliga projekt…',
     downloading: 'Hämtar…',
     saving: 'Sparar…',
