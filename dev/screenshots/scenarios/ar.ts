@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'position-silent',
     ...RIDGE,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForOverlay(app);
       await app.setState({ location: 'noFix' });
       await app.getByText('ar.warnings.positionSilent.body').waitFor();
@@ -85,7 +85,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'alternative-list',
     ...LONG_NAMES,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForOverlay(app);
       await app.page.getByTestId('choose-alternative').click();
       await app.page.getByRole('radio').first().hover();
