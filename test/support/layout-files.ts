@@ -3,7 +3,9 @@ import path from 'node:path';
 
 import { strToU8, zipSync } from 'fflate';
 
+import type { TurbineValues } from '~/lib/projects/create-project';
 import type { Layout, LayoutSource } from '~/lib/turbine-layouts/layout';
+import { readLayoutText } from '~/lib/turbine-layouts/read-layout';
 import { readTurbines } from '~/lib/turbine-layouts/read-turbines';
 import type { PickedFile } from '~/services/files';
 
@@ -25,6 +27,16 @@ export function getInitialLayout(source: LayoutSource): Layout {
   if (source.format === 'project') return source.layout;
   const [table] = source.tables;
   return readTurbines(table, table.detectedMapping);
+}
+
+export function readTextLayout(...lines: string[]): Layout {
+  return getInitialLayout(readLayoutText(lines.join('\n')));
+}
+
+export function readTextTurbines(...lines: string[]): TurbineValues[] {
+  return readTextLayout(...lines).alternatives.flatMap(({ turbines }) =>
+    turbines.map(({ values }) => values),
+  );
 }
 
 function formatSheetXml(rows: SheetRows): string {

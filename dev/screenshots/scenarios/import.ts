@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reading',
     path,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.page.evaluate('File.prototype.arrayBuffer = () => new Promise(() => {}); null');
       await pickLayoutFile(app, 'layout.csv', createLayoutTable(4));
       await app.getByText('files.source.reading').waitFor();
@@ -44,7 +44,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'refused',
     path,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await pickLayoutFile(app, 'Samrådsunderlag.pdf', '%PDF-1.7');
       await app.page.getByTestId('import-error').waitFor();
     },
@@ -61,7 +61,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'column-role',
     path,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await openPreview(app, CONSULTATION_TABLE);
       await app.page.getByTestId('column-4').click();
       await app.getByRole('radio', 'files.roles.north').waitFor();
@@ -79,7 +79,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'sheets',
     path,
-    prepare(app) {
+    prepare(app: AppSession): Promise<void> {
       const rows = createLayoutTable(6)
         .split('\r\n')
         .map((line) => line.split(';'));
@@ -99,7 +99,7 @@ export const scenarios: Scenario[] = [
     name: 'alternative',
     path: `/editor?projectId=${RIDGE_PROJECT.id}`,
     ownProjects: [RIDGE_PROJECT],
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.page.getByTestId('project-menu').click();
       await app.page.getByTestId('import-alternative').click();
       await pasteLayoutText(app, createLayoutTable(5));
@@ -109,7 +109,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'save-failed',
     path,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await openPreview(app, createLayoutTable(4));
       await app.setState({ database: 'writeFailing' });
       await app.page.getByTestId('import-confirm').click();

@@ -135,6 +135,11 @@ describe('project GeoJSON', () => {
     expect(removeIdentity(await restoreProject(project))).toEqual(removeIdentity(project));
   });
 
+  it('restores a draft whose notes are too long to save', async () => {
+    const notes = 'x'.repeat(600);
+    expect((await restoreProject({ ...RIDGE_PROJECT, notes })).notes).toBe(notes);
+  });
+
   it('keeps the alternatives when GIS software drops the foreign member', () => {
     const document = {
       ...JSON.parse(writeProjectGeoJson(RIDGE_PROJECT).text),

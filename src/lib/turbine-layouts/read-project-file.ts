@@ -4,7 +4,7 @@ import { acceptValue, type CoordinateResult } from '~/lib/coordinates/coordinate
 import { parseCoordinateFields } from '~/lib/coordinates/parse-coordinates';
 import type { Position } from '~/lib/geo/position';
 import { DIMENSIONS_SOURCES, PROJECT_STATUSES } from '~/lib/projects/project';
-import { nameSchema, positionSchema, projectDetailsSchema } from '~/lib/projects/project-schema';
+import { positionSchema } from '~/lib/projects/project-schema';
 
 import {
   getAssumedFields,
@@ -18,7 +18,11 @@ import { PROJECT_FILE_VERSION } from './write-project-geojson';
 const versionSchema = z.object({ version: z.number() });
 const countSchema = z.int().check(z.gte(0));
 
-const metadataSchema = z.extend(projectDetailsSchema, {
+// The editor's limits apply to neither schema. An unsaved draft or a copy of a public project can
+// break them, and its backup must still be restored.
+const metadataSchema = z.object({
+  name: z.string(),
+  notes: z.string(),
   status: z.enum(PROJECT_STATUSES),
   municipality: z.nullable(z.string()),
   wind: z.nullable(
@@ -26,12 +30,10 @@ const metadataSchema = z.extend(projectDetailsSchema, {
   ),
   unpositionedTurbineCount: countSchema,
   isAppealed: z.boolean(),
-  alternatives: z.array(z.object({ name: nameSchema })).check(z.minLength(1)),
+  alternatives: z.array(z.object({ name: z.string() })).check(z.minLength(1)),
   activeAlternativeIndex: countSchema,
 });
 
-// The editor's ranges do not apply: a copy of a public project can hold turbines outside them,
-// and its backup must restore them.
 const featureSchema = z.object({
   properties: z.object({
     alternativeIndex: countSchema,
@@ -68,7 +70,10 @@ export function readProjectFile(member: unknown, features: unknown[]): LayoutSou
     throw new LayoutError('damagedProject', 'activeAlternativeIndex');
   }
 
-  const alternatives = names.map(({ name }): ImportedAlternative => ({ name, turbines: [] }));
+  const alternatives = names.map(({ name }): ImportedAlternative => ({
+    name: name.trim() || null,
+    turbines: [],
+  }));
   const rejectedRows: RejectedRow[] = [];
   features.forEach((candidate, index) => {
     const rowNumber = index + 1;

@@ -22,7 +22,7 @@ export const files = {
     exampleHint:
       'SWEREF 99 TM or WGS 84, with Swedish or English column names in any order. A total height is enough for the size.',
     limits:
-      'Up to {{maxTurbineCount}} turbines in an alternative, and files of up to {{maxFileSizeMb}}\u00a0MB. Nothing leaves your phone.',
+      'Up to {{maxTurbineCount}} turbines in an alternative, and files of up to {{maxFileSizeMb}}\u00a0MB. The file is not sent anywhere.',
     reading: 'Reading the layout…',
   },
   errors: {

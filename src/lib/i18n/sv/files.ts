@@ -24,7 +24,7 @@ export const files: Translation<'files'> = {
     exampleHint:
       'SWEREF 99 TM eller WGS 84, med svenska eller engelska kolumnnamn i valfri ordning. Totalhöjd räcker som mått.',
     limits:
-      'Högst {{maxTurbineCount}} verk i ett alternativ och filer på högst {{maxFileSizeMb}}\u00a0MB. Inget lämnar telefonen.',
+      'Högst {{maxTurbineCount}} verk i ett alternativ och filer på högst {{maxFileSizeMb}}\u00a0MB. Filen skickas ingenstans.',
     reading: 'Läser layouten…',
   },
   errors: {
