@@ -39,7 +39,7 @@ export function DrawnLandscape({
   const mountedRadiusDeg = getHorizontalFovDeg(viewport) * MOUNTED_RADIUS_RATIO;
   const sectorIndexes = listSectorIndexes(headingDeg, mountedRadiusDeg);
 
-  const skyHeightPx = getSkyHeightPx(viewport.focalLengthPx);
+  const skyHeightPx = getSkyHeightPx(viewport);
   const backdropDeg = useMemo(() => getBackdropElevationDeg(horizonProfile), [horizonProfile]);
   const backdropStyle = useAnimatedStyle(() => {
     const backdropYPx = getElevationYPx(backdropDeg, orientation.get().pitchDeg, viewport);
@@ -54,7 +54,7 @@ export function DrawnLandscape({
       style={[StyleSheet.absoluteFill, { backgroundColor: SKY_COLORS[0], overflow: 'hidden' }]}
     >
       <Animated.View style={[{ position: 'absolute', left: 0, right: 0, top: 0 }, backdropStyle]}>
-        <Backdrop focalLengthPx={viewport.focalLengthPx} hasTerrain={horizonProfile !== null} />
+        <Backdrop viewport={viewport} hasTerrain={horizonProfile !== null} />
       </Animated.View>
       {horizonProfile &&
         sectorIndexes.map((sectorIndex) => (

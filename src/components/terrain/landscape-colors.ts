@@ -4,7 +4,7 @@ export const SKY_COLOR_LOCATIONS = [0, 0.35, 0.7, 0.9, 1] as const;
 
 /** One for each of `RIDGE_DISTANCES_M`: meadow green nearby, fading into blue haze. */
 export const RIDGE_COLORS = [
-  '#55763A',
+  '#5B7C3D',
   '#61823F',
   '#6D8C46',
   '#72914E',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
+import type { Viewport } from '~/lib/projection/viewport';
 import type { HorizonProfile } from '~/lib/terrain/horizon-profile';
 
 import {
@@ -13,16 +14,16 @@ import {
   SKY_COLORS,
 } from './landscape-colors';
 
-/** The sky reaches its deepest blue at this tangent of the elevation angle. */
-const SKY_HEIGHT_RATIO = 0.62;
+/** In screen heights at any zoom, so that magnified turbines do not end up against pale haze. */
+const SKY_HEIGHT_RATIO = 0.54;
 
 /** Returns the elevation angle at which the sky meets the ground behind all ridges. */
 export function getBackdropElevationDeg(horizonProfile: HorizonProfile | null): number {
   return horizonProfile ? Math.min(...horizonProfile.elevationsDeg) : 0;
 }
 
-export function getSkyHeightPx(focalLengthPx: number): number {
-  return focalLengthPx * SKY_HEIGHT_RATIO;
+export function getSkyHeightPx(viewport: Viewport): number {
+  return viewport.height * SKY_HEIGHT_RATIO;
 }
 
 /** Plain views of this height reach the screen's bottom at any pitch, and need no bitmap. */
@@ -31,19 +32,19 @@ export function getGroundHeightPx(focalLengthPx: number): number {
 }
 
 interface BackdropProps {
-  focalLengthPx: number;
+  viewport: Viewport;
   hasTerrain: boolean;
 }
 
 /** The sky over level ground. Their boundary is `getSkyHeightPx` below the top. */
-export function Backdrop({ focalLengthPx, hasTerrain }: BackdropProps): ReactElement {
-  const groundStyle = { height: getGroundHeightPx(focalLengthPx) };
+export function Backdrop({ viewport, hasTerrain }: BackdropProps): ReactElement {
+  const groundStyle = { height: getGroundHeightPx(viewport.focalLengthPx) };
   return (
     <>
       <LinearGradient
         colors={SKY_COLORS}
         locations={SKY_COLOR_LOCATIONS}
-        style={{ height: getSkyHeightPx(focalLengthPx), marginBottom: -1 }}
+        style={{ height: getSkyHeightPx(viewport), marginBottom: -1 }}
       />
       {hasTerrain ? (
         <View style={[groundStyle, { backgroundColor: RIDGE_COLORS[0], marginTop: 2 }]} />

@@ -44,11 +44,8 @@ export function StaticLandscape({
       testID="static-landscape"
       style={[StyleSheet.absoluteFill, { backgroundColor: SKY_COLORS[0], overflow: 'hidden' }]}
     >
-      <View
-        className="absolute inset-x-0"
-        style={{ top: backdropYPx - getSkyHeightPx(viewport.focalLengthPx) }}
-      >
-        <Backdrop focalLengthPx={viewport.focalLengthPx} hasTerrain={horizonProfile !== null} />
+      <View className="absolute inset-x-0" style={{ top: backdropYPx - getSkyHeightPx(viewport) }}>
+        <Backdrop viewport={viewport} hasTerrain={horizonProfile !== null} />
       </View>
       <View style={StyleSheet.absoluteFill}>
         <Svg width={viewport.width} height={viewport.height}>

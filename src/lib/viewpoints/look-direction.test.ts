@@ -19,8 +19,12 @@ test('inside a project the view starts on the nearest turbine', () => {
   expect(getInitialOrientation(POSITION, turbines).headingDeg).toBeCloseTo(170);
 });
 
-test('the view tilts up to half the height of the nearest turbine', () => {
-  expect(getInitialOrientation(POSITION, [createTurbine(0, 1000)]).pitchDeg).toBeCloseTo(6.88, 1);
+test('the view is level for a distant turbine', () => {
+  expect(getInitialOrientation(POSITION, [createTurbine(0, 3000)]).pitchDeg).toBe(0);
+});
+
+test('the view tilts up for a near turbine', () => {
+  expect(getInitialOrientation(POSITION, [createTurbine(0, 1000)]).pitchDeg).toBeCloseTo(3.77, 1);
 });
 
 test('without turbines the view faces north', () => {

@@ -13,7 +13,10 @@ export const MAX_PITCH_DEG = 25;
 const MAX_CENTERED_SPAN_DEG = 40;
 const MAX_INITIAL_PITCH_DEG = 18;
 
-/** Faces the middle of `turbines`, tilted up to half the height of the nearest. */
+/** A tip this far above the centre of the view still has room for its label below the controls. */
+const MAX_TIP_OFFSET_DEG = 10;
+
+/** Faces the middle of `turbines`, tilted up only as far as the nearest one needs. */
 export function getInitialOrientation(
   position: Position,
   turbines: readonly Turbine[],
@@ -29,7 +32,7 @@ export function getInitialOrientation(
   const tipDeg = Math.atan2(getTipHeightM(nearest.item), nearest.distanceM) / RADIANS_PER_DEGREE;
   return {
     headingDeg: normalizeDegrees(nearest.bearingDeg + centerDeg),
-    pitchDeg: Math.min(MAX_INITIAL_PITCH_DEG, tipDeg / 2),
+    pitchDeg: clampValue(tipDeg - MAX_TIP_OFFSET_DEG, 0, MAX_INITIAL_PITCH_DEG),
     rollDeg: 0,
   };
 }
