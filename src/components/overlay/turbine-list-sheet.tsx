@@ -59,7 +59,10 @@ function OpenTurbineListSheet({
     .concat(nearbyTurbines, builtTurbines)
     .find(({ turbine }) => turbine.id === turbineId);
   const terrainNotice = (
-    <Notice icon={Mountain} message={t(`overlay.terrainLimits.${scene.terrainQuality}`)} />
+    <>
+      <Notice icon={Mountain} message={t(`overlay.terrainLimits.${scene.terrainQuality}`)} />
+      {(selected ?? scene).hasTerrainGaps && <Notice tone="warning" message={t('terrain.gaps')} />}
+    </>
   );
 
   // Each page has its own sheet, so that it opens at its top and at its own height.
