@@ -72,6 +72,7 @@ export function CameraSession(props: CameraSessionProps): ReactElement {
           viewport={viewport}
           orientation={orientation}
           isDimmed={isAligning}
+          isCovered={openList !== null}
           onOpenDetails={openDetails}
         />
       )}

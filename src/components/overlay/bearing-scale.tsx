@@ -38,7 +38,6 @@ const TICKS_PATH = TICK_OFFSETS_DEG.map(
 
 interface BearingScaleProps {
   orientation: SharedValue<CameraOrientation>;
-  isActive?: boolean;
 }
 
 const ScaleSegment = memo(function ScaleSegment({
@@ -81,11 +80,10 @@ const ScaleSegment = memo(function ScaleSegment({
 /** A scale of bearings that slides under the camera's heading. It fills its parent's width. */
 export const BearingScale = memo(function BearingScale({
   orientation,
-  isActive,
 }: BearingScaleProps): ReactElement {
   const { t } = useTranslation();
   const { formatBearing } = useFormatter();
-  const { headingDeg } = useSampledOrientation(orientation, isActive);
+  const { headingDeg } = useSampledOrientation(orientation);
   return (
     <View
       accessible

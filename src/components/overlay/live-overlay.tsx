@@ -29,8 +29,8 @@ interface LiveOverlayProps {
   /** A new object redraws every tile, so memoize it. */
   viewport: Viewport;
   orientation: SharedValue<CameraOrientation>;
-  /** Pass false while the overlay is mounted but not seen, to stop its rotors and its timer. */
-  isActive?: boolean;
+  /** Silences screen reader announcements, for while a sheet lies over the overlay. */
+  isCovered?: boolean;
   /** Shows faint turbines only, as during alignment. */
   isDimmed?: boolean;
   /** Called for a tap on a label. A tap on a turbine shows its label. */
@@ -42,7 +42,7 @@ export const LiveOverlay = memo(function LiveOverlay({
   scene,
   viewport,
   orientation,
-  isActive = true,
+  isCovered = false,
   isDimmed = false,
   onOpenDetails,
 }: LiveOverlayProps): ReactElement {
@@ -53,8 +53,8 @@ export const LiveOverlay = memo(function LiveOverlay({
   const labels = useLabels(turbines, viewport, selectedTurbineId);
 
   const camera = useDerivedValue(() => createCameraMatrix(orientation.get()));
-  const clockMs = useRotorClock(isActive && layers.some(({ rotorTiles }) => rotorTiles.length > 0));
-  const sampledOrientation = useSampledOrientation(orientation, isActive);
+  const clockMs = useRotorClock(layers.some(({ rotorTiles }) => rotorTiles.length > 0));
+  const sampledOrientation = useSampledOrientation(orientation);
   const shouldMount = createMountFilter(sampledOrientation, viewport);
   const summary = summarizeView(scene.turbines, sampledOrientation, viewport);
   const nearbyInView = summarizeView(
@@ -118,7 +118,7 @@ export const LiveOverlay = memo(function LiveOverlay({
                 nearbyCount={
                   nearbyInView.filter(({ visibility }) => visibility !== 'hidden').length
                 }
-                isActive={isActive}
+                isAnnounced={!isCovered}
               />
             </View>
           </GestureDetector>

@@ -23,7 +23,6 @@ interface MiniMapProps {
   scene: Scene;
   viewport: Viewport;
   orientation: SharedValue<CameraOrientation>;
-  isActive?: boolean;
 }
 
 /** Zero-length segments, which round line caps turn into dots. */
@@ -110,9 +109,8 @@ export const MiniMap = memo(function MiniMap({
   scene,
   viewport,
   orientation,
-  isActive,
 }: MiniMapProps): ReactElement {
-  const quarterRollDeg = 90 * Math.round(useSampledOrientation(orientation, isActive).rollDeg / 90);
+  const quarterRollDeg = 90 * Math.round(useSampledOrientation(orientation).rollDeg / 90);
   const plotStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: formatAngle(-orientation.get().headingDeg * RADIANS_PER_DEGREE) }],
   }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import {
   cancelAnimation,
@@ -10,8 +11,9 @@ import {
 
 const RUN_DURATION_MS = 24 * 60 * 60 * 1000;
 
-/** Returns a time in milliseconds that stands still while `isRunning` is false and under reduced motion. */
-export function useRotorClock(isRunning: boolean): DerivedValue<number> {
+/** Returns a time in milliseconds that stands still on an unfocused screen and under reduced motion. */
+export function useRotorClock(hasRotors: boolean): DerivedValue<number> {
+  const isRunning = useIsFocused() && hasRotors;
   const clockMs = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -29,14 +30,15 @@ function hasTurned(previous: CameraOrientation, next: CameraOrientation): boolea
   );
 }
 
-/** Returns a copy of `orientation` for text and other React state. It lags by up to one interval. */
+/** Returns a copy of `orientation` for text and other React state. It stops with the screen's focus. */
 export function useSampledOrientation(
   orientation: SharedValue<CameraOrientation>,
-  isActive = true,
+  isEnabled = true,
 ): CameraOrientation {
+  const isSampling = useIsFocused() && isEnabled;
   const [sample, setSample] = useState(() => orientation.get());
   useEffect(() => {
-    if (!isActive) return;
+    if (!isSampling) return;
     let lastSample: CameraOrientation | null = null;
     return subscribeSampler(() => {
       const nextSample = orientation.get();
@@ -44,6 +46,6 @@ export function useSampledOrientation(
       lastSample = nextSample;
       setSample(nextSample);
     });
-  }, [orientation, isActive]);
+  }, [orientation, isSampling]);
   return sample;
 }

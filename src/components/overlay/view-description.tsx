@@ -14,7 +14,7 @@ interface ViewDescriptionProps {
   summary: ViewSummary;
   /** Turbines of other planned and permitted projects that can be seen on the screen. */
   nearbyCount: number;
-  isActive: boolean;
+  isAnnounced: boolean;
 }
 
 function describeView(
@@ -53,13 +53,13 @@ export function ViewDescription(props: ViewDescriptionProps): ReactElement {
   const { t } = useTranslation();
   const description = describeView(props, t, useFormatter());
   useEffect(() => {
-    if (!props.isActive) return;
+    if (!props.isAnnounced) return;
     const timer = setTimeout(
       () => AccessibilityInfo.announceForAccessibility(description),
       ANNOUNCEMENT_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [description, props.isActive]);
+  }, [description, props.isAnnounced]);
   return (
     <View
       accessible

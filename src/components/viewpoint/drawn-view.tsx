@@ -94,6 +94,7 @@ export function DrawnView({
                 scene={scene}
                 viewport={viewport}
                 orientation={orientation}
+                isCovered={openList !== null}
                 onOpenDetails={openDetails}
               />
             </Animated.View>
