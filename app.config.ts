@@ -12,7 +12,6 @@ const purposeStrings = englishLocale.ios;
 
 /** Returns an empty string for an unset variable, and throws when a value lacks `prefix`. */
 function readSetting(name: string, prefix: string): string {
-  // eslint-disable-next-line expo/no-dynamic-env-var -- This file runs in Node, not in a bundle.
   const value = process.env[name]?.trim() ?? '';
   if (value && !value.startsWith(prefix)) {
     throw new Error(`${name} must start with "${prefix}"; see .env.example`);

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
 import type { Unsubscribe } from '~/services/subscription';
@@ -35,6 +35,8 @@ function keepScreenAwake(): Unsubscribe {
 }
 
 export function createSystemService(): SystemService {
+  // The application hides the splash screen once its fonts and its database are ready.
+  ignoreRejection(preventAutoHideAsync());
   // By default NetInfo polls a Google address to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {

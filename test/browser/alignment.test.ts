@@ -4,8 +4,7 @@ import { RADIANS_PER_DEGREE } from '~/lib/geo/angles';
 import { createViewport } from '~/lib/projection/viewport';
 
 import { NORTH_PROJECT } from '../../dev/fixture/own-projects';
-import { alignBy, applyAlignment, openAlignment } from './harness/alignment-driver';
-import { dragPointer } from './harness/map-driver';
+import { applyAlignment, openAlignment } from './harness/alignment-driver';
 import { testInBrowser } from './harness/test-in-browser';
 
 const NORTH = { path: '/ar?projectId=north', ownProjects: [NORTH_PROJECT] };
@@ -13,8 +12,8 @@ const { focalLengthPx } = createViewport(393, 852);
 const toPixels = (angleDeg) => focalLengthPx * Math.tan(angleDeg * RADIANS_PER_DEGREE);
 
 /** Turns the phone to face the turbine, and returns the centre of its label once that is at rest. */
-async function measureLabel(app, sensorErrors = {}) {
-  await app.setState({ headingDeg: 0, pitchDeg: 0, sensorNoiseDeg: 0, ...sensorErrors });
+async function measureLabel(app) {
+  await app.setState({ headingDeg: 0, pitchDeg: 0, sensorNoiseDeg: 0 });
   const label = app.page.getByText('2.0 km').first();
   let previousBox = null;
   for (;;) {
@@ -40,7 +39,10 @@ testInBrowser('the sun corrects heading and pitch', NORTH, async (app) => {
     pitchDeg: 4.49,
     ...sensorErrors,
   });
-  await alignBy(app, 'sun');
+  await openAlignment(app, 'sun');
+  // The filtered heading, with its error, has arrived at the sun.
+  await app.page.getByText('61°', { exact: true }).waitFor();
+  await applyAlignment(app, 'sun');
   assertWithinHalfDegree(await measureLabel(app), trueLabel);
 });
 
@@ -49,7 +51,12 @@ testInBrowser('a diagonal skyline drag corrects heading and leaves pitch', NORTH
   await app.setState({ headingDeg: 38, compassErrorDeg: 8 });
   await openAlignment(app, 'skyline');
   await app.getByRole('slider', 'alignment.skyline.slider').waitFor();
-  await dragPointer(app.page, { x: 100, y: 400 }, { x: 100 + toPixels(8), y: 360 });
+  await app.page.mouse.move(100, 400);
+  await app.page.mouse.down();
+  // The movement that activates the gesture is not part of the drag.
+  await app.page.mouse.move(102, 400);
+  await app.page.mouse.move(102 + toPixels(8), 360, { steps: 8 });
+  await app.page.mouse.up();
   await applyAlignment(app, 'skyline');
   assertWithinHalfDegree(await measureLabel(app), trueLabel);
 });

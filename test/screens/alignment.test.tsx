@@ -1,14 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
+import { RADIANS_PER_DEGREE } from '~/lib/geo/angles';
 import { getDestination } from '~/lib/geo/great-circle';
+import { createViewport } from '~/lib/projection/viewport';
 
 import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { getDrawnHub, openAr } from '../support/ar-driver';
 import { advanceTime } from '../support/render-application';
 
-const CENTER_X = 393 / 2;
-/** Half a degree at the screen's centre. */
-const TOLERANCE_PX = 6.4;
+const { width, height } = Dimensions.get('window');
+const { focalLengthPx } = createViewport(width, height);
 
 async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -32,12 +34,13 @@ async function openAlignedAr(compassErrorDeg = 12) {
   return app;
 }
 
-const getHubErrorPx = () => Math.abs(getDrawnHub().x - CENTER_X);
+const getHubErrorDeg = () =>
+  Math.atan(Math.abs(getDrawnHub().x - width / 2) / focalLengthPx) / RADIANS_PER_DEGREE;
 const queryBadge = () => screen.queryByText(/aligned by landmark/);
 
 test('a landmark moves the turbine to where it is, and the badge names the method', async () => {
   await openAlignedAr();
-  expect(getHubErrorPx()).toBeLessThan(TOLERANCE_PX);
+  expect(getHubErrorDeg()).toBeLessThan(0.5);
   expect(queryBadge()).toBeOnTheScreen();
 });
 
@@ -61,14 +64,14 @@ test('a large correction is applied only after a confirmation', async () => {
   await openAlignedAr(40);
   expect(getDrawnHub()).toBeNull();
   await pressControl('Use it anyway');
-  expect(getHubErrorPx()).toBeLessThan(TOLERANCE_PX);
+  expect(getHubErrorDeg()).toBeLessThan(0.5);
 });
 
 test('Reset returns the view to the compass', async () => {
   await openAlignedAr();
   await pressControl('Align');
   await pressControl('Reset');
-  expect(getHubErrorPx()).toBeGreaterThan(100);
+  expect(getHubErrorDeg()).toBeCloseTo(12, 0);
 });
 
 test('after the background the alignment is paused until the user keeps it', async () => {
@@ -111,5 +114,5 @@ test("a screen reader's slider moves the skyline", async () => {
   fireEvent(slider, 'accessibilityAction', decrement);
   fireEvent(slider, 'accessibilityAction', decrement);
   await pressControl('Done');
-  expect(getHubErrorPx()).toBeLessThan(1);
+  expect(getHubErrorDeg()).toBeLessThan(0.1);
 });
