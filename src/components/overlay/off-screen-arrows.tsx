@@ -22,8 +22,8 @@ const MIN_FREE_HEIGHT_PX = 216;
 
 /** The side arrows sit below the horizon of a level camera, where they cover no turbine. */
 const SIDE_STYLES: Record<EdgeSide, ViewStyle> = {
-  left: { left: 0, top: '64%' },
-  right: { right: 0, top: '64%', flexDirection: 'row-reverse' },
+  left: { left: 0, bottom: 44 },
+  right: { right: 0, bottom: 44, flexDirection: 'row-reverse' },
   up: { top: 0, alignSelf: 'center' },
   down: { bottom: 0, alignSelf: 'center' },
 };

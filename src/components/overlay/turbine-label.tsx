@@ -62,5 +62,11 @@ const styles = StyleSheet.create({
     color: OVERLAY_PALETTE['text-secondary'],
   },
   distance: { fontFamily: 'ChakraPetch_700Bold', color: OVERLAY_PALETTE['text-primary'] },
-  stem: { position: 'absolute', width: 1, backgroundColor: '#FFFFFFB3', pointerEvents: 'none' },
+  // A light stem would read as a taller tower.
+  stem: {
+    position: 'absolute',
+    width: 1,
+    backgroundColor: `${OVERLAY_PALETTE.surface}73`,
+    pointerEvents: 'none',
+  },
 });
