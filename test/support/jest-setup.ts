@@ -33,3 +33,6 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
     globalThis.Buffer = nodeBuffer;
   }
 });
+
+// The test renderer has no native view tags, and the bottom sheet warns about each missing one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Panel } from '~/components/ui/panel';
 import { Typography } from '~/components/ui/typography';
@@ -30,12 +30,14 @@ export function AlternativeCard({
         aria-label={t('compare.changeAlternative', { name })}
         onPress={onOpenPicker}
         testID={testID}
-        className="min-h-11 grow flex-row items-center gap-1 px-3 py-1.5 active:bg-surface-muted"
+        className="min-h-11 grow flex-row items-center gap-0.5 py-1.5 pl-3 pr-2 active:bg-surface-muted"
       >
-        <Typography variant="compact" numberOfLines={2} className="flex-1">
+        <Typography variant="compact" numberOfLines={2} className="min-w-0 flex-1">
           {name}
         </Typography>
-        <ChevronDown size={18} color={palette['text-secondary']} />
+        <View>
+          <ChevronDown size={18} color={palette['text-secondary']} />
+        </View>
       </Pressable>
       {children}
     </Panel>

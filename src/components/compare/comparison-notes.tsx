@@ -27,6 +27,7 @@ export function ComparisonNotes({
   const terrainQuality = QUALITIES_FROM_WORST.find((quality) =>
     scenes.some((scene) => scene?.terrainQuality === quality),
   );
+  const hasTerrainGaps = scenes.some((scene) => scene?.hasTerrainGaps);
   const caveats = getCaveats(
     project,
     alternatives.flatMap(({ turbines }) => turbines),
@@ -34,6 +35,7 @@ export function ComparisonNotes({
   return (
     <View className="gap-2">
       {terrainQuality && <Notice message={t(`overlay.terrainLimits.${terrainQuality}`)} />}
+      {hasTerrainGaps && terrainQuality !== 'none' && <Notice message={t('terrain.gaps')} />}
       {caveats.map((caveat) => (
         <Notice key={caveat} message={t(`common.caveats.${caveat}`)} />
       ))}
