@@ -38,7 +38,7 @@ export const scenarios: Scenario[] = [
     name: 'landmark',
     ...RIDGE,
     state: { headingDeg: 76, compassErrorDeg: 8 },
-    async prepare(app) {
+    prepare: async (app) => {
       await openAlignment(app, 'landmark');
       await app.getByRole('button', 'alignment.landmark.next').waitFor();
     },
@@ -46,7 +46,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'landmark-none',
     ...REMOTE,
-    async prepare(app) {
+    prepare: async (app) => {
       await openAlignment(app, 'landmark');
       await app.getByText('alignment.landmark.none').waitFor();
     },
@@ -54,7 +54,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'landmark-too-near',
     ...RIDGE,
-    async prepare(app) {
+    prepare: async (app) => {
       await openAlignment(app, 'landmark');
       await pickLandmark(app, getDestination(DEFAULT_POSITION, 38, 200));
     },
@@ -70,7 +70,7 @@ export const scenarios: Scenario[] = [
     name: 'skyline',
     ...RIDGE,
     state: { compassErrorDeg: 4 },
-    async prepare(app) {
+    prepare: async (app) => {
       await openAlignment(app, 'skyline');
       await app.getByRole('button', 'alignment.skyline.moveRight').click();
     },
@@ -78,7 +78,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'skyline-no-terrain',
     ...REMOTE,
-    async prepare(app) {
+    prepare: async (app) => {
       await openAlignment(app, 'skyline');
       await app.getByText('alignment.skyline.noTerrain').waitFor();
     },
@@ -87,7 +87,7 @@ export const scenarios: Scenario[] = [
     name: 'large-correction',
     ...RIDGE,
     state: { ...FACING_SUN, headingDeg: 90 },
-    async prepare(app) {
+    prepare: async (app) => {
       await openAlignment(app, 'sun');
       await app.getByRole('button', 'alignment.apply').click();
       await app.getByText('alignment.implausible.title').waitFor();
@@ -98,7 +98,7 @@ export const scenarios: Scenario[] = [
     name: 'stale',
     ...RIDGE,
     state: FACING_SUN,
-    async prepare(app) {
+    prepare: async (app) => {
       await alignBy(app, 'sun');
       await app.setState({ position: getDestination(DEFAULT_POSITION, 90, 60) });
       await app.getByText('alignment.stale.move').waitFor();
