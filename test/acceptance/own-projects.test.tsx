@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { isProspective } from '~/lib/projects/project';
+
 import { NORTH_PROJECT, RIDGE_PROJECT } from '../../dev/fixture/own-projects';
 import {
   doublePressView,
@@ -18,7 +20,8 @@ const POSITION = { lat: 59.251234567891, lon: 14.701234567891 };
 
 async function openPublicProjectSheet(name) {
   const app = await renderApplication();
-  const [original] = await readProjects(app, 'public', name);
+  const areaParts = await readProjects(app, 'public', name);
+  const original = areaParts.find(isProspective);
   await app.restart(`/?projectId=${original.id}`);
   return { app, original };
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ParseKeys } from 'i18next';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,6 @@ import { addTurbineAt, canAddTurbine, moveTurbine } from '~/lib/editor/layout-ed
 import type { Position } from '~/lib/geo/position';
 import { getAlternative, type Turbine } from '~/lib/projects/project';
 import { useServices } from '~/services/services';
-import type { ColorToken } from '~/theme/palettes';
 
 import { useDraftProject, useDraftStore } from './draft-provider';
 import { LimitDialog } from './limit-dialog';
@@ -26,14 +26,9 @@ interface LayoutMapProps {
   children?: ReactNode;
 }
 
-function MapCaption({ text, color }: { text: string; color: ColorToken }): ReactElement {
-  return (
-    <View className="rounded-md border border-border bg-surface/95 px-3 py-1">
-      <Typography variant="caption" color={color} aria-live="polite">
-        {text}
-      </Typography>
-    </View>
-  );
+function getCaptionKey(isElevationReset: boolean, isMapIncomplete: boolean): ParseKeys {
+  if (isElevationReset) return 'editor.elevationCleared';
+  return isMapIncomplete ? 'map.offline' : 'editor.mapHint';
 }
 
 function openTurbineEditor(turbineId: string): void {
@@ -84,13 +79,16 @@ export function LayoutMap({ attributionInsetPx, children }: LayoutMapProps): Rea
         onLoadError={reportLoadError}
       />
       {map && (
-        <View pointerEvents="none" className="absolute left-2.5 right-16 top-2.5 items-start gap-1">
-          {isMapIncomplete && <MapCaption text={t('map.offline')} color="warning" />}
-          {isElevationReset ? (
-            <MapCaption text={t('editor.elevationCleared')} color="warning" />
-          ) : (
-            <MapCaption text={t('editor.mapHint')} color="text-secondary" />
-          )}
+        <View pointerEvents="none" className="absolute left-2.5 right-16 top-2.5 items-start">
+          <View className="rounded-md border border-border bg-surface/95 px-3 py-1">
+            <Typography
+              variant="caption"
+              color={isElevationReset || isMapIncomplete ? 'warning' : 'text-secondary'}
+              aria-live="polite"
+            >
+              {t(getCaptionKey(isElevationReset, isMapIncomplete))}
+            </Typography>
+          </View>
         </View>
       )}
       <View className="absolute right-2.5 top-2.5 gap-2">

@@ -18,7 +18,11 @@ import { hasUnsavedChanges } from '~/lib/editor/draft-store';
 import { findInvalidTurbines } from '~/lib/editor/invalid-turbines';
 import { getAlternative } from '~/lib/projects/project';
 import { saveOwnProject } from '~/lib/projects/project-repository';
-import { type ProjectDetails, projectDetailsSchema } from '~/lib/projects/project-schema';
+import {
+  type ProjectDetails,
+  projectDetailsSchema,
+  projectSchema,
+} from '~/lib/projects/project-schema';
 
 import { AlternativeSection } from './alternative-section';
 import { CorrectionNotice } from './correction-notice';
@@ -55,7 +59,12 @@ export function ProjectForm(): ReactElement {
     const { project: draft, markSaved } = store.getState();
     if (!draft) return;
     const project = { ...draft, ...details, updatedAt: new Date().toISOString() };
-    if (!(await runWrite((database) => saveOwnProject(database, project)))) return;
+    const isSaved = await runWrite(async (database) => {
+      // The fields and the disabled button have reported every issue that the user can cause.
+      projectSchema.parse(project);
+      await saveOwnProject(database, project);
+    });
+    if (!isSaved) return;
     markSaved(draft);
     leaveScreen();
   }

@@ -6,7 +6,7 @@ import { createFittingCamera } from '~/lib/map/map-camera';
 import type { MapCamera, MapRegion, MapViewHandle } from '~/services/map';
 
 /** Clears the hint at the top, the buttons on the right and the height of a pin. */
-const CAMERA_PADDING = { top: 84, right: 68, bottom: 40, left: 40 };
+const CAMERA_PADDING = { top: 84, right: 80, bottom: 40, left: 40 };
 /** Near enough for the pins of a compact layout to stay apart. */
 const MIN_LAYOUT_RADIUS_M = 250;
 
