@@ -64,7 +64,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'eye-height-invalid',
     ...INFO,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.page.getByTestId('eye-height-row').click();
       await app.page.getByTestId('eye-height-field').fill('160');
     },
@@ -72,7 +72,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'pack-downloading',
     ...RIDGE_SHEET,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.page.getByTestId('offline-map-button').click();
       await app.getByRole('button', 'info.offlineMaps.cancel').waitFor();
     },
@@ -81,7 +81,7 @@ export const scenarios: Scenario[] = [
     name: 'pack-failed',
     ...RIDGE_SHEET,
     state: { map: 'failing' },
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.page.getByTestId('offline-map-button').click();
       await app.page.getByTestId('offline-map-error').scrollIntoViewIfNeeded();
     },
@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'pack-list',
     ...RIDGE_SHEET,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await saveOfflineMap(app);
       await app.getByRole('button', 'common.close').click();
       await app.getByRole('tab', 'common.tabs.info').click();
@@ -105,7 +105,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'license-text',
     path: '/licenses',
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.page.getByTestId('license-row').first().click();
       await app.page.getByTestId('license-sheet').waitFor();
     },

@@ -57,6 +57,14 @@ export function OfflineMapButton({ project }: { project: Project }): ReactElemen
 
   return (
     <View>
+      {download && (
+        <Notice
+          tone="warning"
+          message={t(`info.offlineMaps.errors.${download.errorCode}`)}
+          className="my-1"
+          testID="offline-map-error"
+        />
+      )}
       {savedPack ? (
         <ListRow
           icon={Check}
@@ -76,14 +84,6 @@ export function OfflineMapButton({ project }: { project: Project }): ReactElemen
           })}
           onPress={saveMap}
           testID="offline-map-button"
-        />
-      )}
-      {download && (
-        <Notice
-          tone="warning"
-          message={t(`info.offlineMaps.errors.${download.errorCode}`)}
-          className="mb-2"
-          testID="offline-map-error"
         />
       )}
     </View>

@@ -69,7 +69,7 @@ export const info = {
   offlineMaps: {
     save: 'Save map for offline',
     saveHint: 'The project and {{distance}} around it',
-    saving: 'Saving map… {{percent}} %',
+    saving: 'Saving map… {{percent}}%',
     cancel: 'Cancel saving the map',
     saved: 'Map saved for offline',
     savedHint: '{{size}} · manage it on Info',
