@@ -61,7 +61,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'details',
     ...RIDGE_VIEW,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await openList(app);
       await app.page.getByTestId('turbine-row-ridge-1-1').click();
       await app.page.getByTestId('turbine-details').waitFor();

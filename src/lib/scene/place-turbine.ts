@@ -1,5 +1,5 @@
 import { createPlacement, type Eye, getPlacedDirection } from '~/lib/projection/placement';
-import { getTipHeightM, type Turbine } from '~/lib/projects/project';
+import { getTipHeightM } from '~/lib/projects/project';
 import { traceSightLine } from '~/lib/terrain/sight-line';
 import type { TerrainArea } from '~/lib/terrain/terrain-area';
 
