@@ -16,7 +16,7 @@ export interface SnapshotServer {
 }
 
 /** Answers with `snapshot`, altered by the request's `scenario` query parameter. */
-export function handleSnapshotRequest(
+function handleSnapshotRequest(
   request: IncomingMessage,
   response: ServerResponse,
   snapshot: Snapshot,
