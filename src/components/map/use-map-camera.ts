@@ -12,7 +12,7 @@ import type { MapCamera, MapViewHandle } from '~/services/map';
 
 import { TOOLBAR_HEIGHT_PX } from './map-toolbar';
 
-const MARGIN_PX = 28;
+const MARGIN_PX = 36;
 const CARD_ROW_HEIGHT_PX = 120;
 const SURROUNDINGS_RADIUS_M = 30_000;
 
