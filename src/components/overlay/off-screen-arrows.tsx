@@ -14,13 +14,14 @@ import { OVERLAY_PALETTE, PANEL_COLOR } from './overlay-colors';
 
 const ICONS = { left: ChevronLeft, right: ChevronRight, up: ChevronUp, down: ChevronDown };
 
-/** The controls take up to this much at the top and at the bottom of the screen. */
-const CONTROLS_HEIGHT_PX = 240;
+/** The arrows keep clear of the controls at the top and at the bottom of the screen. */
+const TOP_CONTROLS_HEIGHT_PX = 240;
+const BOTTOM_CONTROLS_HEIGHT_PX = 290;
 
 /** Two arrows fit end to end in this length. */
 const MIN_FREE_HEIGHT_PX = 216;
 
-/** The side arrows sit below the horizon of a level camera, where they cover no turbine. */
+/** The side arrows sit just above the lower one, where they cover the fewest turbines. */
 const SIDE_STYLES: Record<EdgeSide, ViewStyle> = {
   left: { left: 0, bottom: 44 },
   right: { right: 0, bottom: 44, flexDirection: 'row-reverse' },
@@ -39,14 +40,15 @@ export function OffScreenArrows({ counts, viewport, rollDeg }: OffScreenArrowsPr
   const { t } = useTranslation();
   const quarterTurnCount = Math.round(rollDeg / 90);
   const freeWidth = viewport.width - 20;
-  const freeHeight = Math.max(MIN_FREE_HEIGHT_PX, viewport.height - 2 * CONTROLS_HEIGHT_PX);
+  const freeBottom = viewport.height - BOTTOM_CONTROLS_HEIGHT_PX;
+  const freeHeight = Math.max(MIN_FREE_HEIGHT_PX, freeBottom - TOP_CONTROLS_HEIGHT_PX);
   const [width, height] =
     quarterTurnCount % 2 === 0 ? [freeWidth, freeHeight] : [freeHeight, freeWidth];
   const frame = {
     width,
     height,
     left: (viewport.width - width) / 2,
-    top: (viewport.height - height) / 2,
+    top: freeBottom - (freeHeight + height) / 2,
     transform: [{ rotate: `${-90 * quarterTurnCount}deg` }],
   };
   return (

@@ -8,7 +8,7 @@ export interface Viewport {
 }
 
 /** The fallback of 60° across the long side of the uncropped sensor frame. */
-export const FALLBACK_TAN_HALF_SENSOR_FOV = Math.tan(30 * RADIANS_PER_DEGREE);
+const FALLBACK_TAN_HALF_SENSOR_FOV = Math.tan(30 * RADIANS_PER_DEGREE);
 
 const SENSOR_SHORT_TO_LONG_RATIO = 3 / 4;
 
