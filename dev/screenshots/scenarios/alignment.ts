@@ -5,6 +5,7 @@ import {
   openAlignment,
   pickLandmark,
 } from '../../../test/browser/harness/alignment-driver';
+import type { AppSession } from '../../../test/browser/harness/app-session';
 import { DEFAULT_POSITION } from '../../fixture/default-position';
 import { createOwnProject, RIDGE_PROJECT } from '../../fixture/own-projects';
 import type { Scenario } from '../scenario';
@@ -38,7 +39,7 @@ export const scenarios: Scenario[] = [
     name: 'landmark',
     ...RIDGE,
     state: { headingDeg: 76, compassErrorDeg: 8 },
-    prepare: async (app) => {
+    async prepare(app: AppSession): Promise<void> {
       await openAlignment(app, 'landmark');
       await app.getByRole('button', 'alignment.landmark.next').waitFor();
     },
@@ -46,7 +47,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'landmark-none',
     ...REMOTE,
-    prepare: async (app) => {
+    async prepare(app: AppSession): Promise<void> {
       await openAlignment(app, 'landmark');
       await app.getByText('alignment.landmark.none').waitFor();
     },
@@ -54,7 +55,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'landmark-too-near',
     ...RIDGE,
-    prepare: async (app) => {
+    async prepare(app: AppSession): Promise<void> {
       await openAlignment(app, 'landmark');
       await pickLandmark(app, getDestination(DEFAULT_POSITION, 38, 200));
     },
@@ -70,7 +71,7 @@ export const scenarios: Scenario[] = [
     name: 'skyline',
     ...RIDGE,
     state: { compassErrorDeg: 4 },
-    prepare: async (app) => {
+    async prepare(app: AppSession): Promise<void> {
       await openAlignment(app, 'skyline');
       await app.getByRole('button', 'alignment.skyline.moveRight').click();
     },
@@ -78,7 +79,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'skyline-no-terrain',
     ...REMOTE,
-    prepare: async (app) => {
+    async prepare(app: AppSession): Promise<void> {
       await openAlignment(app, 'skyline');
       await app.getByText('alignment.skyline.noTerrain').waitFor();
     },
@@ -87,7 +88,7 @@ export const scenarios: Scenario[] = [
     name: 'large-correction',
     ...RIDGE,
     state: { ...FACING_SUN, headingDeg: 90 },
-    prepare: async (app) => {
+    async prepare(app: AppSession): Promise<void> {
       await openAlignment(app, 'sun');
       await app.getByRole('button', 'alignment.apply').click();
       await app.getByText('alignment.implausible.title').waitFor();
@@ -98,7 +99,7 @@ export const scenarios: Scenario[] = [
     name: 'stale',
     ...RIDGE,
     state: FACING_SUN,
-    prepare: async (app) => {
+    async prepare(app: AppSession): Promise<void> {
       await alignBy(app, 'sun');
       await app.setState({ position: getDestination(DEFAULT_POSITION, 90, 60) });
       await app.getByText('alignment.stale.move').waitFor();
