@@ -43,7 +43,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'picker',
     ...RIDGE_START,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.page.getByTestId('viewpoint-pick').click();
       await app.page.getByTestId('picker-coordinates').fill('59.2, 14.62');
     },
@@ -52,7 +52,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'zoomed',
     ...RIDGE_VIEW,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForView(app);
       await app.getByRole('button', 'viewpoint.view.zoomIn').click();
     },
@@ -78,7 +78,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'save-failed',
     ...RIDGE_VIEW,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForView(app);
       await app.setState({ database: 'writeFailing' });
       await saveViewpoint(app, 'Kyrktrappan');
@@ -88,7 +88,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'saved',
     ...RIDGE_VIEW,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await saveViewpoint(app, 'Trappan till Östra Lingonbergets bygdegård');
       await app.page.getByTestId('change-viewpoint').click();
       await app.getByText('viewpoint.saved.title').waitFor();

@@ -33,6 +33,9 @@ import { ViewpointBar } from './viewpoint-bar';
 import type { ViewpointChoice } from './viewpoint-options';
 import { ZoomControl } from './zoom-control';
 
+/** On a shorter screen the hint would cover the turbines. */
+const MIN_HEIGHT_FOR_HINT_PX = 760;
+
 interface DrawnViewProps {
   project: Project;
   alternative: Alternative;
@@ -112,15 +115,15 @@ export function DrawnView({
               statusIcon={Mountain}
               onOpenList={scene ? () => setOpenList({}) : undefined}
             />
-            <ViewpointBar choice={choice} onOpenChooser={onOpenChooser} />
             <SnapshotMessage snapshot={snapshot} />
           </>
         }
         center={<DrawnViewMessage scene={scene} onOpenChooser={onOpenChooser} />}
         bottom={
           <>
-            {hasTurbines && !hasUsedGesture && <GestureHint />}
+            {hasTurbines && !hasUsedGesture && height >= MIN_HEIGHT_FOR_HINT_PX && <GestureHint />}
             {hasTurbines && <SceneNotices scene={scene} />}
+            <ViewpointBar choice={choice} onOpenChooser={onOpenChooser} />
             <AlternativeSwitcher
               alternatives={project.alternatives}
               selectedId={alternative.id}
