@@ -21,12 +21,12 @@ const BOTTOM_CONTROLS_HEIGHT_PX = 290;
 /** Two arrows fit end to end in this length. */
 const MIN_FREE_HEIGHT_PX = 216;
 
-/** The side arrows sit just above the lower one, where they cover the fewest turbines. */
+/** The side arrows sit low, where they cover the fewest turbines. */
 const SIDE_STYLES: Record<EdgeSide, ViewStyle> = {
-  left: { left: 0, bottom: 44 },
-  right: { right: 0, bottom: 44, flexDirection: 'row-reverse' },
-  up: { top: 0, alignSelf: 'center' },
-  down: { bottom: 0, alignSelf: 'center' },
+  left: { left: 0, bottom: 0 },
+  right: { right: 0, bottom: 0, flexDirection: 'row-reverse' },
+  up: { top: 32, alignSelf: 'center' },
+  down: { bottom: 44, alignSelf: 'center' },
 };
 
 interface OffScreenArrowsProps {
