@@ -9,6 +9,9 @@ import { createMapStyle, ROTOR_IMAGE_PREFIX } from './map-style';
 const MAX_FIT_ZOOM = 15;
 const ROTOR_IMAGE_SIZE_PX = 64;
 
+/** The camera to apply when a map that has had no size yet gets one. */
+const pendingCameras = new WeakMap<MapLibreMap, MapCamera>();
+
 function drawRotorImage(color: string): ImageData {
   const context = new OffscreenCanvas(ROTOR_IMAGE_SIZE_PX, ROTOR_IMAGE_SIZE_PX).getContext('2d');
   if (!context) throw new Error('The browser has no 2d canvas context');
@@ -23,6 +26,10 @@ function drawRotorImage(color: string): ImageData {
 }
 
 export function moveCamera(map: MapLibreMap, camera: MapCamera, durationMs: number): void {
+  if (pendingCameras.has(map)) {
+    pendingCameras.set(map, camera);
+    return;
+  }
   if ('bounds' in camera) {
     const { west, south, east, north } = camera.bounds;
     const options = {
@@ -38,6 +45,10 @@ export function moveCamera(map: MapLibreMap, camera: MapCamera, durationMs: numb
   const { top = 0, right = 0, bottom = 0, left = 0 } = camera.padding ?? {};
   const offset: [number, number] = [(left - right) / 2, (top - bottom) / 2];
   map.easeTo({ center: toLngLat(camera.center), zoom: camera.zoom, offset, duration: durationMs });
+}
+
+export function getCamera(map: MapLibreMap): MapCamera {
+  return pendingCameras.get(map) ?? { center: toPosition(map.getCenter()), zoom: map.getZoom() };
 }
 
 export function getRegion(map: MapLibreMap): MapRegion {
@@ -76,16 +87,21 @@ export function createMap(
   map.on('styleimagemissing', ({ id }) => {
     map.addImage(id, drawRotorImage(id.slice(ROTOR_IMAGE_PREFIX.length)), { pixelRatio: 2 });
   });
-  moveCamera(map, camera, 0);
+  pendingCameras.set(map, camera);
 
   // A screen below the top of the stack has no size on the web, but keeps its size on a phone.
   const resizeObserver = new ResizeObserver(() => {
-    if (container.clientWidth > 0) map.resize();
+    if (container.clientWidth === 0 || container.clientHeight === 0) return;
+    map.resize();
+    const pendingCamera = pendingCameras.get(map);
+    pendingCameras.delete(map);
+    if (pendingCamera) moveCamera(map, pendingCamera, 0);
   });
   resizeObserver.observe(container);
   map.on('remove', () => resizeObserver.disconnect());
 
   // Browser tests wait for this attribute, since they cannot see into the canvas.
+  container.setAttribute('data-map-status', 'rendering');
   map.on('render', () => container.setAttribute('data-map-status', 'rendering'));
   map.on('idle', () => container.setAttribute('data-map-status', 'idle'));
   return map;

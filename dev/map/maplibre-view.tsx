@@ -14,11 +14,11 @@ import {
 } from 'react';
 
 import type { MapViewProps } from '~/services/map';
-import { PALETTES } from '~/theme/palettes';
+import { type ColorScheme, PALETTES } from '~/theme/palettes';
 
 import type { DeviceStore } from '../simulation/device-state';
 import { useFakeMapFailure } from '../simulation/use-fake-map-failure';
-import { createMap, getRegion, moveCamera } from './create-map';
+import { createMap, getCamera, getRegion, moveCamera } from './create-map';
 import { DraggablePin } from './draggable-pin';
 import {
   createMarkerCollection,
@@ -54,7 +54,9 @@ export function createMapLibreView(device: DeviceStore): ComponentType<MapViewPr
     const cameraRef = useRef(props.initialCamera);
     const propsRef = useRef(props);
     const getProps = useCallback(() => propsRef.current, []);
-    const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+    // A new theme replaces the map, and the old one must get no data in the render that does so.
+    const [loadedMaps, setLoadedMaps] = useState<Partial<Record<ColorScheme, MapLibreMap>>>({});
+    const loadedMap = loadedMaps[colorScheme] ?? null;
 
     useLayoutEffect(() => {
       propsRef.current = props;
@@ -69,12 +71,12 @@ export function createMapLibreView(device: DeviceStore): ComponentType<MapViewPr
       addMapGestures(map, getProps);
       map.on('moveend', reportRegion);
       map.once('style.load', () => {
-        setLoadedMap(map);
+        setLoadedMaps({ [colorScheme]: map });
         reportRegion();
       });
       return () => {
-        cameraRef.current = { center: getRegion(map).center, zoom: map.getZoom() };
-        setLoadedMap(null);
+        cameraRef.current = getCamera(map);
+        setLoadedMaps({});
         map.remove();
       };
     }, [colorScheme, getProps]);

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
+import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { NORTH_PROJECT } from '../../dev/fixture/own-projects';
-import { dragPointer } from './harness/map-driver';
+import { dragPointer, getMapPoint } from './harness/map-driver';
 import { testInBrowser } from './harness/test-in-browser';
 
 const FIRST_LAUNCH = { settings: { disclaimerAccepted: false } };
@@ -34,6 +35,18 @@ testInBrowser('settings survive a reload', FIRST_LAUNCH, async (app) => {
   await app.restart('/projects');
 
   await app.getByRole('tab', 'common.tabs.map').waitFor();
+});
+
+testInBrowser('the map keeps its camera when the theme changes', { path: '/map' }, async (app) => {
+  await app.page.getByTestId('project-card').first().waitFor();
+  const lightPoint = await getMapPoint(app.page, DEFAULT_POSITION);
+  const lightMap = await app.page.locator('canvas').elementHandle();
+
+  await app.page.emulateMedia({ colorScheme: 'dark' });
+  await lightMap.waitForElementState('hidden');
+
+  const darkPoint = await getMapPoint(app.page, DEFAULT_POSITION);
+  assert.ok(Math.hypot(darkPoint.x - lightPoint.x, darkPoint.y - lightPoint.y) < 1);
 });
 
 testInBrowser(

@@ -30,13 +30,13 @@ export function AlternativeCard({
         aria-label={t('compare.changeAlternative', { name })}
         onPress={onOpenPicker}
         testID={testID}
-        className="min-h-11 grow flex-row items-center gap-0.5 py-1.5 pl-3 pr-2 active:bg-surface-muted"
+        className="min-h-11 grow flex-row items-center py-1.5 pl-2.5 pr-1.5 active:bg-surface-muted"
       >
         <Typography variant="compact" numberOfLines={2} className="min-w-0 flex-1">
           {name}
         </Typography>
         <View>
-          <ChevronDown size={18} color={palette['text-secondary']} />
+          <ChevronDown size={16} color={palette['text-secondary']} />
         </View>
       </Pressable>
       {children}
