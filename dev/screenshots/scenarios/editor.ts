@@ -50,7 +50,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'save-failed',
     ...ridge,
-    async prepare(app) {
+    prepare: async (app: AppSession): Promise<void> => {
       await clickInOrder('add-alternative')(app);
       await app.setState({ database: 'writeFailing' });
       await clickInOrder('save-project')(app);

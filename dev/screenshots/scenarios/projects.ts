@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'delete-failed',
     ...list,
-    async prepare(app) {
+    prepare: async (app: AppSession): Promise<void> => {
       await requestDelete(app);
       await app.setState({ database: 'writeFailing' });
       await app.page.getByTestId('dialog-confirm').click();
@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'draft-card',
     ...list,
-    async prepare(app) {
+    prepare: async (app: AppSession): Promise<void> => {
       await restartWithDraft(app);
       await app.page.getByTestId('postpone-draft').click();
     },
@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'draft-conflict',
     ...list,
-    async prepare(app) {
+    prepare: async (app: AppSession): Promise<void> => {
       await restartWithDraft(app);
       await app.page.getByTestId('postpone-draft').click();
       await app.page.getByTestId('new-project').click();
@@ -64,8 +64,8 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'copy-limit',
-    path: '/map?projectId={Stora Hjortronvidden}',
-    async prepare(app) {
+    path: '/?projectId={Stora Hjortronvidden}',
+    prepare: async (app: AppSession): Promise<void> => {
       await app.page.getByTestId('copy-project').click();
       await app.page.getByTestId('dialog-confirm').waitFor();
     },
