@@ -72,6 +72,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
+    // Node scripts are not bundled, so they can read the environment by a computed name.
+    files: ['{scripts,test}/**/*.ts'],
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {

@@ -23,7 +23,7 @@ export const scenarios: Scenario[] = [
     name: 'distant',
     ...RIDGE_OPTIONS,
     state: { position: { lat: 59.196, lon: 14.545 } },
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForPicture(app);
       await app.getByText('overlay.terrainLimits.detailed').scrollIntoViewIfNeeded();
     },
@@ -31,7 +31,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'picker',
     ...RIDGE_OPTIONS,
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForPicture(app);
       await app.page.getByTestId('compare-picker-0').click();
       await app.getByText('compare.pickerTitle').waitFor();

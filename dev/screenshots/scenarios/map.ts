@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'sheet-end',
     path: '/?projectId={Stora Hjortronvidden}',
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await app.getByText('map.sheet.sameArea').waitFor();
       await app.page.waitForTimeout(1000);
       await app.getByText('map.sheet.sameArea').scrollIntoViewIfNeeded();
@@ -67,7 +67,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'status-filter',
     settings: { mapStatuses: ['planned', 'permitted'] },
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForCards(app);
       await app.page.getByTestId('open-status-filter').click();
     },
@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
     name: 'choice',
     path: '/?projectId=ridge',
     ownProjects: [RIDGE_PROJECT],
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForSheet(app);
       await app.page.waitForTimeout(1000);
       const { x, y } = await getMapPoint(app.page, getDestination(DEFAULT_POSITION, 40, 2250));
@@ -86,7 +86,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'long-press',
-    async prepare(app) {
+    async prepare(app: AppSession): Promise<void> {
       await waitForCards(app);
       await longPress(app.page, await getMapPoint(app.page, { lat: 59.3, lon: 14.35 }));
       await app.page.getByTestId('new-project-here').waitFor();

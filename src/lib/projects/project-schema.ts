@@ -119,7 +119,7 @@ export const totalHeightSchema = createRangeSchema(
   'editor.totalHeightRange',
 );
 
-export const turbineSchema = z.safeExtend(dimensionsSchema, {
+const turbineSchema = z.safeExtend(dimensionsSchema, {
   ...positionSchema.shape,
   groundElevationM: groundElevationSchema,
 });

@@ -8,7 +8,7 @@ import { BEARING_STEP_DEG, getProfileElevationDeg, type HorizonProfile } from '.
 import { createRidgePaths } from './ridge-paths';
 
 /** Narrow enough for a move and a stretch to stand in for the perspective, to within 2 px. */
-export const SECTOR_WIDTH_DEG = 3;
+const SECTOR_WIDTH_DEG = 3;
 export const SECTOR_COUNT = 360 / SECTOR_WIDTH_DEG;
 
 /** Each sector reaches this far under the next one, so that no sky shows between them. */
