@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ViewParameters } from '~/components/navigation/routes';
+import { UnavailableProject } from '~/components/projects/unavailable-project';
 import { useViewedProject } from '~/components/projects/use-viewed-project';
 import { ThemeProvider } from '~/theme/theme-provider';
 
 import { ProjectArView } from './project-ar-view';
-import { UnavailableProject } from './unavailable-project';
 
 /** AR uses the dark palette in either appearance. */
 export function ArScreen(parameters: ViewParameters): ReactElement {

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UnavailableProject } from '~/components/ar/unavailable-project';
 import { navigateBack, type ViewParameters } from '~/components/navigation/routes';
 import { TitleBar } from '~/components/navigation/title-bar';
+import { UnavailableProject } from '~/components/projects/unavailable-project';
 import { useViewedProject } from '~/components/projects/use-viewed-project';
 import { getAlternativePair, type Pair } from '~/lib/compare/alternative-pair';
 

@@ -1,12 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { navigateBack } from '~/components/navigation/routes';
-import { MessageView } from '~/components/ui/message-view';
-import { RaisedButton } from '~/components/ui/raised-button';
+import { UnavailableProject } from '~/components/projects/unavailable-project';
 import { SkeletonBlock } from '~/components/ui/skeleton-block';
 import { addTurbineAt } from '~/lib/editor/layout-edits';
 import type { Position } from '~/lib/geo/position';
@@ -66,7 +62,6 @@ export function StoredProjectOpener({
   projectId,
   onOpened,
 }: StoredProjectOpenerProps): ReactElement {
-  const { t } = useTranslation();
   const { openProject } = useDraftStore().getState();
   const { data, isFetching, isError, refetch } = useProject(projectId);
   // While it is fetching, `data` can be the project as it was before the last save.
@@ -81,25 +76,5 @@ export function StoredProjectOpener({
   }, [ownProject]);
 
   if (isFetching || ownProject) return <EditorSkeleton />;
-  if (isError) {
-    return (
-      <MessageView
-        icon={CircleAlert}
-        color="danger"
-        title={t('common.loadFailed.title')}
-        message={t('common.loadFailed.body')}
-      >
-        <RaisedButton label={t('common.retry')} onPress={() => void refetch()} />
-      </MessageView>
-    );
-  }
-  return (
-    <MessageView
-      icon={SearchX}
-      title={t('common.projectMissing.title')}
-      message={t('common.projectMissing.body')}
-    >
-      <RaisedButton label={t('common.back')} variant="secondary" onPress={navigateBack} />
-    </MessageView>
-  );
+  return <UnavailableProject isLoading={false} isError={isError} retry={() => void refetch()} />;
 }

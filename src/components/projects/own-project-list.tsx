@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileInput from 'lucide-react-native/icons/file-input';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -17,6 +16,7 @@ import type { ProjectSummary } from '~/lib/projects/project';
 import { useProjectSummaries } from '~/lib/projects/project-queries';
 
 import { DeleteProjectDialog } from './delete-project-dialog';
+import { LoadFailedMessage } from './load-failed-message';
 import { OwnProjectRow } from './own-project-row';
 
 function NoProjectsMessage(): ReactElement {
@@ -40,24 +40,12 @@ function NoProjectsMessage(): ReactElement {
 
 /** The own projects, last edited first, or the loading, error or empty state. */
 export function OwnProjectList(): ReactElement {
-  const { t } = useTranslation();
   const { data: summaries, isError, refetch } = useProjectSummaries('own');
   const [deletionTarget, setDeletionTarget] = useState<ProjectSummary | null>(null);
   const bottomInset = { paddingBottom: useTabBarInset() + AR_BUTTON_OVERHANG_PX };
 
   function renderContent(): ReactElement {
-    if (isError) {
-      return (
-        <MessageView
-          icon={CircleAlert}
-          color="danger"
-          title={t('common.loadFailed.title')}
-          message={t('common.loadFailed.body')}
-        >
-          <RaisedButton label={t('common.retry')} onPress={() => void refetch()} />
-        </MessageView>
-      );
-    }
+    if (isError) return <LoadFailedMessage onRetry={() => void refetch()} />;
     if (!summaries) {
       return (
         <View className="gap-3 px-5">

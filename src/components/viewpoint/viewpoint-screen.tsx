@@ -2,8 +2,8 @@ import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 
-import { UnavailableProject } from '~/components/ar/unavailable-project';
 import type { ViewParameters } from '~/components/navigation/routes';
+import { UnavailableProject } from '~/components/projects/unavailable-project';
 import { useViewedProject } from '~/components/projects/use-viewed-project';
 import type { Position } from '~/lib/geo/position';
 import { getAlternative } from '~/lib/projects/project';

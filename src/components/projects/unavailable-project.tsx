@@ -1,14 +1,15 @@
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { navigateBack } from '~/components/navigation/routes';
-import type { ViewedProject } from '~/components/projects/use-viewed-project';
 import { MessageView } from '~/components/ui/message-view';
 import { RaisedButton } from '~/components/ui/raised-button';
 import { usePalette } from '~/theme/theme-provider';
+
+import { LoadFailedMessage } from './load-failed-message';
+import type { ViewedProject } from './use-viewed-project';
 
 /** Fills a view whose project is still loading, could not be read, or no longer exists. */
 export function UnavailableProject({
@@ -28,20 +29,18 @@ export function UnavailableProject({
     );
   }
 
-  const cause = isError ? 'loadFailed' : 'projectMissing';
+  const backButton = (
+    <RaisedButton label={t('common.back')} variant="secondary" onPress={navigateBack} />
+  );
+  if (isError) return <LoadFailedMessage onRetry={retry}>{backButton}</LoadFailedMessage>;
   return (
     <MessageView
-      icon={isError ? DatabaseZap : SearchX}
+      icon={SearchX}
       color="warning"
-      title={t(`common.${cause}.title`)}
-      message={t(`common.${cause}.body`)}
+      title={t('common.projectMissing.title')}
+      message={t('common.projectMissing.body')}
     >
-      {isError && <RaisedButton label={t('common.retry')} onPress={retry} />}
-      <RaisedButton
-        variant={isError ? 'secondary' : 'primary'}
-        label={t('common.back')}
-        onPress={navigateBack}
-      />
+      {backButton}
     </MessageView>
   );
 }
