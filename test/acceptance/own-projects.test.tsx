@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { isProspective } from '~/lib/projects/project';
 
 import { NORTH_PROJECT, RIDGE_PROJECT } from '../../dev/fixture/own-projects';
+import { advanceTime, renderApplication } from '../support/render-application';
 import {
   doublePressView,
   dragPin,
@@ -12,8 +13,7 @@ import {
   pressText,
   pressViews,
   readProjects,
-} from '../support/editor-driver';
-import { advanceTime, renderApplication } from '../support/render-application';
+} from '../support/screen-driver';
 
 const EMPTY_STATE = 'No projects yet – long-press the map to place a turbine.';
 const POSITION = { lat: 59.251234567891, lon: 14.701234567891 };

@@ -5,8 +5,8 @@ import { getDestination } from '~/lib/geo/great-circle';
 import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { createOwnProject, NORTH_PROJECT } from '../../dev/fixture/own-projects';
 import { openAr, queryOverlay } from '../support/ar-driver';
-import { pressViews } from '../support/editor-driver';
 import { advanceTime, renderApplication } from '../support/render-application';
+import { pressViews } from '../support/screen-driver';
 
 describe('the access gate', () => {
   test('asks for nothing until "Allow" is pressed', async () => {

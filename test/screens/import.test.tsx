@@ -1,34 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
-import { getProject, listProjectSummaries } from '~/lib/projects/project-repository';
 import { writeProjectGeoJson } from '~/lib/turbine-layouts/write-project-geojson';
 
 import { CONSULTATION_TABLE, createLayoutTable } from '../../dev/fixture/layout-texts';
 import { RIDGE_PROJECT } from '../../dev/fixture/own-projects';
-import { advanceTime, renderApplication } from '../support/render-application';
+import { renderApplication } from '../support/render-application';
+import { pressViews, readProjects } from '../support/screen-driver';
 
 const initialUrl = '/import?target=project';
 
-async function press(element) {
-  fireEvent.press(element);
-  await advanceTime(500);
-}
-
 async function pasteText(app, text) {
   app.setClipboardText(text);
-  await press(screen.getByTestId('import-paste'));
+  await pressViews('import-paste');
 }
 
 async function pickFile(app, name, text) {
   app.setPickedFile({ name, bytes: strToU8(text) });
-  await press(screen.getByTestId('import-file'));
-}
-
-async function readOwnProjects(app) {
-  const database = await app.readDatabase();
-  const summaries = await listProjectSummaries(database, 'own');
-  return Promise.all(summaries.map(({ id }) => getProject(database, id)));
+  await pressViews('import-file');
 }
 
 it('previews rejected rows and assumed sizes before anything is saved', async () => {
@@ -40,16 +29,16 @@ it('previews rejected rows and assumed sizes before anything is saved', async ()
   expect(screen.getByText('Hub height must be 30–300 m.')).toBeVisible();
   expect(screen.getByText(/^Row 6: hub height or rotor size is assumed/)).toBeVisible();
   expect(screen.getByText(/above sea level is not the turbine’s height/)).toBeVisible();
-  expect(await readOwnProjects(app)).toEqual([]);
+  expect(await readProjects(app, 'own')).toEqual([]);
 });
 
 it('saves one project, named after the file, on a double tap', async () => {
   const app = await renderApplication({ initialUrl });
   await pickFile(app, 'Ljunghöjden.csv', createLayoutTable(4));
   fireEvent.press(screen.getByTestId('import-confirm'));
-  await press(screen.getByTestId('import-confirm'));
+  await pressViews('import-confirm');
 
-  expect(await readOwnProjects(app)).toMatchObject([
+  expect(await readProjects(app, 'own')).toMatchObject([
     { name: 'Ljunghöjden', alternatives: [{ turbines: { length: 4 } }] },
   ]);
   expect(screen).toHavePathname('/editor');
@@ -59,21 +48,21 @@ it('keeps the preview after a failed save, and saves on the next attempt', async
   const app = await renderApplication({ initialUrl });
   await pasteText(app, createLayoutTable(4));
   await app.setDeviceState({ database: 'writeFailing' });
-  await press(screen.getByTestId('import-confirm'));
+  await pressViews('import-confirm');
   expect(screen.getByText(/^Could not save/)).toBeVisible();
 
   await app.setDeviceState({ database: 'available' });
-  await press(screen.getByTestId('import-confirm'));
-  expect(await readOwnProjects(app)).toHaveLength(1);
+  await pressViews('import-confirm');
+  expect(await readProjects(app, 'own')).toHaveLength(1);
 });
 
 it('restores a backup beside the project that it was made of', async () => {
   const original = { ...RIDGE_PROJECT, notes: 'Samråd i maj', activeAlternativeId: 'ridge-2' };
   const app = await renderApplication({ initialUrl, ownProjects: [original] });
   await pickFile(app, 'backup.geojson', writeProjectGeoJson(original).text);
-  await press(screen.getByTestId('import-confirm'));
+  await pressViews('import-confirm');
 
-  const projects = await readOwnProjects(app);
+  const projects = await readProjects(app, 'own');
   const restored = projects.find(({ id }) => id !== original.id);
   expect(projects).toHaveLength(2);
   expect(restored).toMatchObject({
@@ -100,7 +89,7 @@ it('says what to do when the clipboard is empty', async () => {
 
 it('shows no error when the picker is cancelled', async () => {
   await renderApplication({ initialUrl });
-  await press(screen.getByTestId('import-file'));
+  await pressViews('import-file');
 
   expect(screen.queryByTestId('import-error')).toBeNull();
   expect(screen.getByText('Choose a file')).toBeVisible();

@@ -7,6 +7,7 @@ import { getTipHeightM } from '~/lib/projects/project';
 import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { COPIED_PROJECT, LARGEST_PROJECT } from '../../dev/fixture/editor-projects';
 import { NORTH_PROJECT, RIDGE_PROJECT } from '../../dev/fixture/own-projects';
+import { renderApplication } from '../support/render-application';
 import {
   doublePressView,
   dragPin,
@@ -15,8 +16,7 @@ import {
   pressText,
   pressViews,
   readProjects,
-} from '../support/editor-driver';
-import { renderApplication } from '../support/render-application';
+} from '../support/screen-driver';
 
 const POSITION = { lat: 59.22, lon: 14.64 };
 

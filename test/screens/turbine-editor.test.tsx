@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { COPIED_PROJECT } from '../../dev/fixture/editor-projects';
 import { NORTH_PROJECT, RIDGE_PROJECT } from '../../dev/fixture/own-projects';
+import { renderApplication } from '../support/render-application';
 import {
   enterText,
   fireOnView,
   pressText,
   pressViews,
   readProjects,
-} from '../support/editor-driver';
-import { renderApplication } from '../support/render-application';
+} from '../support/screen-driver';
 
 async function openTurbineEditor(project = NORTH_PROJECT, testId = 'turbine-row-1', device = {}) {
   const app = await renderApplication({

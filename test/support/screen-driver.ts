@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Position } from '~/lib/geo/position';
 import type { Project, ProjectSource } from '~/lib/projects/project';
@@ -6,7 +6,7 @@ import { getProject, listProjectSummaries } from '~/lib/projects/project-reposit
 
 import { advanceTime, type RenderedApplication } from './render-application';
 
-const SETTLE_DURATION_MS = 300;
+const SETTLE_DURATION_MS = 500;
 
 /** Fires an event on the view with `testId`, then lets validation, queries and navigation finish. */
 export async function fireOnView(
@@ -18,6 +18,15 @@ export async function fireOnView(
   await advanceTime(SETTLE_DURATION_MS);
 }
 
+export async function pressElement(element: Parameters<typeof fireEvent.press>[0]): Promise<void> {
+  fireEvent.press(element);
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+export function pressByRole(role: string, name: string | RegExp): Promise<void> {
+  return pressElement(screen.getByRole(role, { name }));
+}
+
 /** Presses each view in turn. */
 export async function pressViews(...testIds: string[]): Promise<void> {
   for (const testId of testIds) await fireOnView(testId, 'press');
@@ -26,14 +35,15 @@ export async function pressViews(...testIds: string[]): Promise<void> {
 /** Presses twice before the first press has rendered. */
 export async function doublePressView(testId: string): Promise<void> {
   const view = screen.getByTestId(testId);
-  fireEvent.press(view);
-  fireEvent.press(view);
+  act(() => {
+    fireEvent.press(view);
+    fireEvent.press(view);
+  });
   await advanceTime(SETTLE_DURATION_MS);
 }
 
-export async function pressText(text: string): Promise<void> {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(SETTLE_DURATION_MS);
+export function pressText(text: string): Promise<void> {
+  return pressElement(screen.getByText(text));
 }
 
 export function enterText(testId: string, text: string): Promise<void> {
