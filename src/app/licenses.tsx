@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { LicensesScreen } from '~/components/info/licenses-screen';
-
-export default function LicensesRoute(): ReactElement {
-  return <LicensesScreen />;
-}
+export { LicensesScreen as default } from '~/components/info/licenses-screen';

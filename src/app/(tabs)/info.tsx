@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { InfoScreen } from '~/components/info/info-screen';
-
-export default function InfoRoute(): ReactElement {
-  return <InfoScreen />;
-}
+export { InfoScreen as default } from '~/components/info/info-screen';

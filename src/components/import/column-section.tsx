@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 
+import { TitledSection } from '~/components/ui/titled-section';
 import { Typography } from '~/components/ui/typography';
-import { getHeaderCaution } from '~/lib/turbine-layouts/column-headers';
+import { getColumnCaution } from '~/lib/turbine-layouts/column-headers';
 import {
   COLUMN_ROLES,
   type ColumnMapping,
@@ -15,7 +16,7 @@ import {
 import { usePalette } from '~/theme/theme-provider';
 
 import { OptionSheet } from './option-sheet';
-import { PagedRows, PreviewSection } from './preview-section';
+import { PagedRows } from './paged-rows';
 
 const ROLE_OPTIONS = [null, ...COLUMN_ROLES];
 const INITIAL_COLUMN_COUNT = 15;
@@ -39,10 +40,9 @@ export function ColumnSection({ table, mapping, onRoleChange }: ColumnSectionPro
   const getRoleLabel = (role: ColumnRole | null): string =>
     role ? t(`files.roles.${role}`) : t('files.columns.unused');
 
-  function renderColumn(header: string, index: number): ReactElement {
+  function renderColumn(_header: string, index: number): ReactElement {
     const role = getColumnRole(mapping, index);
-    const caution = getHeaderCaution(header);
-    const isCautionShown = caution && !(role && caution === 'unspecifiedHeight');
+    const caution = getColumnCaution(table.headers, mapping, index);
     const sampleCell = table.rows.find(({ cells }) => cells[index])?.cells[index];
     const color = role ? 'primary' : 'text-muted';
     return (
@@ -70,7 +70,7 @@ export function ColumnSection({ table, mapping, onRoleChange }: ColumnSectionPro
             <ChevronDown size={16} color={palette[color]} />
           </View>
         </View>
-        {isCautionShown && (
+        {caution && (
           <Typography variant="caption" color="warning">
             {t(`files.cautions.${caution}`)}
           </Typography>
@@ -80,7 +80,7 @@ export function ColumnSection({ table, mapping, onRoleChange }: ColumnSectionPro
   }
 
   return (
-    <PreviewSection title={t('files.columns.heading')} hint={t('files.columns.hint')}>
+    <TitledSection title={t('files.columns.heading')} hint={t('files.columns.hint')}>
       <PagedRows
         items={table.headers}
         initialCount={INITIAL_COLUMN_COUNT}
@@ -96,6 +96,6 @@ export function ColumnSection({ table, mapping, onRoleChange }: ColumnSectionPro
           onClose={() => setEditedIndex(null)}
         />
       )}
-    </PreviewSection>
+    </TitledSection>
   );
 }

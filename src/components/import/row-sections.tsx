@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TitledSection } from '~/components/ui/titled-section';
 import { Typography } from '~/components/ui/typography';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import { getTipHeightM } from '~/lib/projects/project';
@@ -14,7 +15,7 @@ import {
   type TableRow,
 } from '~/lib/turbine-layouts/layout';
 
-import { PagedRows, PreviewSection } from './preview-section';
+import { PagedRows } from './paged-rows';
 
 const BADGE_CLASSES = {
   'own-project': 'bg-own-project/10',
@@ -76,7 +77,7 @@ export function RejectedRowSection({ rows }: { rows: RejectedRow[] }): ReactElem
   const { t } = useTranslation();
   if (rows.length === 0) return null;
   return (
-    <PreviewSection title={t('files.preview.rejectedHeading')}>
+    <TitledSection title={t('files.preview.rejectedHeading')}>
       <PagedRows
         items={rows}
         renderRow={({ rowNumber, cause, text }, index) => (
@@ -89,7 +90,7 @@ export function RejectedRowSection({ rows }: { rows: RejectedRow[] }): ReactElem
           />
         )}
       />
-    </PreviewSection>
+    </TitledSection>
   );
 }
 
@@ -97,7 +98,7 @@ export function TitleRowSection({ rows }: { rows: TableRow[] }): ReactElement | 
   const { t } = useTranslation();
   if (rows.length === 0) return null;
   return (
-    <PreviewSection title={t('files.preview.titleRowsHeading')}>
+    <TitledSection title={t('files.preview.titleRowsHeading')}>
       <PagedRows
         items={rows}
         renderRow={({ number, cells }) => (
@@ -109,7 +110,7 @@ export function TitleRowSection({ rows }: { rows: TableRow[] }): ReactElement | 
           />
         )}
       />
-    </PreviewSection>
+    </TitledSection>
   );
 }
 
@@ -135,7 +136,7 @@ export function TurbineRowSection({
   }
 
   return (
-    <PreviewSection title={t('files.preview.turbines')}>
+    <TitledSection title={t('files.preview.turbines')}>
       <PagedRows
         items={turbines}
         renderRow={(turbine, index) => (
@@ -150,6 +151,6 @@ export function TurbineRowSection({
           />
         )}
       />
-    </PreviewSection>
+    </TitledSection>
   );
 }

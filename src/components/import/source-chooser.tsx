@@ -8,10 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListRow } from '~/components/ui/list-row';
 import { Notice } from '~/components/ui/notice';
 import { Panel, RowPanel } from '~/components/ui/panel';
+import { TitledSection } from '~/components/ui/titled-section';
 import { Typography } from '~/components/ui/typography';
 import { IMPORT_LIMITS, type LayoutError } from '~/lib/turbine-layouts/layout-error';
-
-import { PreviewSection } from './preview-section';
 
 const EXAMPLE_COLUMNS = [
   ['files.source.exampleNorth', '6564210', '6563785'],
@@ -86,9 +85,9 @@ export function SourceChooser({ failure, onPickFile, onPaste }: SourceChooserPro
             testID="import-paste"
           />
         </RowPanel>
-        <PreviewSection title={t('files.source.example')}>
+        <TitledSection title={t('files.source.example')}>
           <ExampleTable />
-        </PreviewSection>
+        </TitledSection>
         <Notice message={t('files.source.limits', IMPORT_LIMITS)} />
       </View>
     </ScrollView>

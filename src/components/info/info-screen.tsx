@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { getLicensesRoute } from '~/components/navigation/routes';
 import { TitleBar } from '~/components/navigation/title-bar';
 import { AR_BUTTON_OVERHANG_PX, useTabBarInset } from '~/components/navigation/use-tab-bar-inset';
 import { OfflinePackList } from '~/components/offline-maps/offline-pack-list';
 import { DisclaimerItems } from '~/components/startup/disclaimer-items';
 import { ListRow } from '~/components/ui/list-row';
 import { Panel, RowPanel } from '~/components/ui/panel';
-import { Typography } from '~/components/ui/typography';
+import { TitledSection } from '~/components/ui/titled-section';
 import { useServices } from '~/services/services';
 
 import { CreditsPanel, PublicDataPanel } from './data-source-panels';
@@ -27,49 +28,38 @@ export function InfoScreen(): ReactElement {
       {/* Without this, the first tap in a child dialog would only dismiss the keyboard. */}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
         <View className="gap-5 px-5 pt-1">
-          <InfoSection title={t('info.sections.dataSources')}>
+          <TitledSection title={t('info.sections.dataSources')}>
             <PublicDataPanel />
-          </InfoSection>
-          <InfoSection title={t('info.sections.settings')}>
+          </TitledSection>
+          <TitledSection title={t('info.sections.settings')}>
             <SettingsPanel />
-          </InfoSection>
-          <InfoSection title={t('info.sections.offlineMaps')}>
+          </TitledSection>
+          <TitledSection title={t('info.sections.offlineMaps')}>
             <OfflinePackList />
-          </InfoSection>
-          <InfoSection title={t('info.sections.views')}>
+          </TitledSection>
+          <TitledSection title={t('info.sections.views')}>
             <Panel className="p-4">
               <DisclaimerItems />
             </Panel>
-          </InfoSection>
-          <InfoSection title={t('info.sections.otherSources')}>
+          </TitledSection>
+          <TitledSection title={t('info.sections.otherSources')}>
             <CreditsPanel />
-          </InfoSection>
-          <InfoSection title={t('info.sections.privacy')}>
+          </TitledSection>
+          <TitledSection title={t('info.sections.privacy')}>
             <PrivacyPanel />
-          </InfoSection>
-          <InfoSection title={t('info.sections.app')}>
+          </TitledSection>
+          <TitledSection title={t('info.sections.app')}>
             <RowPanel>
               <ListRow title={t('info.version')} value={system.appVersion} />
               <ListRow
                 title={t('info.licenses.title')}
-                onPress={() => router.push('/licenses')}
+                onPress={() => router.navigate(getLicensesRoute())}
                 testID="licenses-row"
               />
             </RowPanel>
-          </InfoSection>
+          </TitledSection>
         </View>
       </ScrollView>
-    </View>
-  );
-}
-
-function InfoSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <View className="gap-2">
-      <Typography variant="label" color="text-muted" role="heading">
-        {title}
-      </Typography>
-      {children}
     </View>
   );
 }

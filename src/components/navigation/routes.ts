@@ -2,6 +2,8 @@ import { type Href, router } from 'expo-router';
 
 import type { Position } from '~/lib/geo/position';
 
+// Open these with `router.navigate`: on a double tap, `router.push` stacks the screen twice.
+
 /** Selects what a view draws. With `source: 'draft'` it is the editor's unsaved project. */
 export type ViewParameters = {
   projectId: string;
@@ -54,6 +56,10 @@ export function getViewpointRoute(parameters: ViewParameters, position?: Positio
     pathname: '/viewpoint',
     params: { ...parameters, lat: position?.lat, lon: position?.lon },
   };
+}
+
+export function getLicensesRoute(): Href {
+  return '/licenses';
 }
 
 /** Goes back, or to the map from a screen that was opened by a link. */

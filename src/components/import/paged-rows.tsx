@@ -1,37 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RowPanel } from '~/components/ui/panel';
 import { TextButton } from '~/components/ui/text-button';
-import { Typography } from '~/components/ui/typography';
 
 const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 50;
-
-interface PreviewSectionProps {
-  title: string;
-  hint?: string;
-  children: ReactNode;
-}
-
-export function PreviewSection({ title, hint, children }: PreviewSectionProps): ReactElement {
-  return (
-    <View className="gap-2">
-      <View className="gap-0.5">
-        <Typography variant="label" color="text-muted" role="heading">
-          {title}
-        </Typography>
-        {hint ? (
-          <Typography variant="caption" color="text-secondary">
-            {hint}
-          </Typography>
-        ) : null}
-      </View>
-      {children}
-    </View>
-  );
-}
 
 interface PagedRowsProps<Item> {
   items: readonly Item[];
