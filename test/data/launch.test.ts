@@ -61,6 +61,20 @@ test('a download that is older than the bundled snapshot is not imported', async
   });
 });
 
+test('a download that is older than the stored snapshot is not imported', async () => {
+  await launchApp('2026-12-01');
+  const overrides = { getSnapshotUrl: () => server.url };
+  const store = createTestStore(database, overrides, createSnapshot('2026-01-01'));
+  await store.getState().initialize();
+
+  await store.getState().refresh();
+
+  expect(store.getState()).toMatchObject({
+    meta: { version: '2026-12-01' },
+    refreshState: { phase: 'unchanged' },
+  });
+});
+
 test('a later launch does not load the bundled snapshot', async () => {
   await launchApp('2026-01-01');
   const loadSnapshot = jest.fn();

@@ -50,7 +50,6 @@ export function createPublicDataStore(
   dependencies: PublicDataDependencies,
 ): StoreApi<PublicDataState> {
   const { database, bundledData, getSnapshotUrl, createId, onImported } = dependencies;
-  let bundledHeader: SnapshotHeader | null = null;
 
   const store = createStore<PublicDataState>()(() => ({
     meta: null,
@@ -73,7 +72,7 @@ export function createPublicDataStore(
       const meta = await getPublicDataMeta(database);
       isFirstRun = meta === null;
       store.setState({ meta, isImporting: isFirstRun, importFailed: false });
-      bundledHeader = snapshotHeaderSchema.parse(await bundledData.loadSnapshotHeader());
+      const bundledHeader = snapshotHeaderSchema.parse(await bundledData.loadSnapshotHeader());
       if (meta && !isNewer(bundledHeader, meta)) return;
       store.setState({ isImporting: true });
       await saveSnapshot(await validateSnapshot(await bundledData.loadSnapshot()));
@@ -104,9 +103,9 @@ export function createPublicDataStore(
     });
     const snapshot = await validateSnapshot(json);
 
-    // The bundled snapshot would replace an older download again at the next launch.
+    // A stale cache or mirror must not undo newer data.
     const { meta } = store.getState();
-    if (meta && bundledHeader && isNewer(bundledHeader, snapshot)) return 'unchanged';
+    if (meta && isNewer(meta, snapshot)) return 'unchanged';
     await saveSnapshot(snapshot, (fraction) => reportProgress('saving', fraction));
     return snapshot.version === meta?.version ? 'unchanged' : 'updated';
   }
