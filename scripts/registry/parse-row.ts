@@ -1,16 +1,11 @@
 import * as z from 'zod/mini';
 
-import { convertFromSweref } from '~/lib/coordinates/sweref';
+import { convertFromSweref, SWEREF_RANGES_M } from '~/lib/coordinates/sweref';
 import type { Position } from '~/lib/geo/position';
 import { parseDecimal } from '~/lib/numbers/parse-decimal';
 
 import { COLUMN_TITLES, type ColumnName } from './columns';
 
-/** Sweden and its economic zone in SWEREF 99 TM, with a margin. */
-const COORDINATE_RANGES_M = {
-  northing: { min: 6_000_000, max: 7_750_000 },
-  easting: { min: 150_000, max: 1_100_000 },
-};
 const MAX_SIZE_M = 1000;
 
 export interface SheetRow {
@@ -88,7 +83,7 @@ function readPosition(row: SheetRow): Position | null {
 }
 
 function readCoordinateM(row: SheetRow, column: 'northing' | 'easting'): number {
-  const { min, max } = COORDINATE_RANGES_M[column];
+  const { min, max } = SWEREF_RANGES_M[column];
   const coordinateM = readNumber(row, column);
   if (coordinateM !== null && coordinateM >= min && coordinateM <= max) return coordinateM;
   throw createCellError(row, column, `a SWEREF 99 TM ${column} of ${min}–${max}`);

@@ -16,8 +16,8 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
 
 const SYNTAX_REPLACEMENTS: [RegExp, string][] = [
   // Well-known text puts the east value first, and may end with a height.
-  [/^point ?z? ?\( ?([\d.-]+) ([\d.-]+)(?: [\d.-]+)? ?\)$/, 'lon $1; lat $2'],
-  [/^geo:|[ -]?(?:koordinat(?:er)?|coordinates?|position|decimal)/g, ' '],
+  [/^(?:multi)?point ?z? ?\(+ ?([\d.-]+) ([\d.-]+)(?: [\d.-]+)? ?\)+$/, 'lon $1; lat $2'],
+  [/^geo:|[ -]?(?:koord(?:inat(?:er)?)?|coordinates?|position|decimal)|\b(?:gps|ddm?|dms)\b/g, ' '],
   // A legend such as "(nord, öst)", which Swedish map services put before the values.
   [/(?:^|[ (])(?:n|nord|lat[a-z]*) ?[,/] ?(?:e|öst|lng|lon[a-z]*)[):]/, ' '],
   [/(^|[ ,;[{])(["'])([^"'°]+)\2/g, '$1$3'],

@@ -8,16 +8,13 @@ import {
   rejectValue,
 } from './coordinate-result';
 import type { CoordinateValue } from './coordinate-value';
-import { convertFromSweref } from './sweref';
+import { convertFromSweref, SWEREF_RANGES_M } from './sweref';
 
-/** Every Swedish grid has its northings in this range, and its eastings far below it. */
-const MIN_NORTHING_M = 6_000_000;
-const MAX_NORTHING_M = 7_750_000;
-const MAX_EASTING_M = 1_100_000;
-const MAX_RT90_EASTING_M = 1_950_000;
+export const MAX_RT90_EASTING_M = 1_950_000;
 
+/** Every Swedish grid has its northings in one range, and its eastings far below it. */
 export function isNorthing(valueM: number): boolean {
-  return valueM >= MIN_NORTHING_M && valueM <= MAX_NORTHING_M;
+  return valueM >= SWEREF_RANGES_M.northing.min && valueM <= SWEREF_RANGES_M.northing.max;
 }
 
 /**
@@ -32,7 +29,7 @@ function resolveGridPosition(northingM: number, eastingM: number): CoordinateRes
   if (isNorthing(eastingM) && !isNorthing(northingM)) return rejectValue('wrongAxis');
   if (!isNorthing(northingM) || eastingM < 0) return rejectValue('gridRange');
   if (eastingM > MAX_RT90_EASTING_M) return rejectValue('gridRange');
-  if (eastingM > MAX_EASTING_M) return rejectValue('rt90');
+  if (eastingM > SWEREF_RANGES_M.easting.max) return rejectValue('rt90');
   if (isLocalZoneEasting(eastingM, northingM)) return rejectValue('localSweref');
   return acceptValue(convertFromSweref({ northingM, eastingM }));
 }

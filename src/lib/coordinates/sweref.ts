@@ -8,6 +8,12 @@ export interface SwerefPosition {
   eastingM: number;
 }
 
+/** Sweden and its economic zone in SWEREF 99 TM, with a margin. */
+export const SWEREF_RANGES_M = {
+  northing: { min: 6_000_000, max: 7_750_000 },
+  easting: { min: 150_000, max: 1_100_000 },
+};
+
 // SWEREF 99 and WGS 84 differ by less than a metre, so no datum shift is applied.
 const converter = proj4('WGS84', '+proj=utm +zone=33 +ellps=GRS80 +units=m +no_defs');
 

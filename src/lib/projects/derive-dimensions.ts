@@ -31,6 +31,16 @@ export interface DerivedDimensions extends TurbineDimensions {
   dimensionsSource: Exclude<DimensionsSource, 'entered'>;
 }
 
+/** Whether `totalHeightM` is absent, or agrees with the tip height of `dimensions`. */
+export function isTotalConsistent(
+  dimensions: TurbineDimensions,
+  totalHeightM: number | null,
+): boolean {
+  return (
+    totalHeightM === null || Math.abs(getTipHeightM(dimensions) - totalHeightM) <= TOTAL_TOLERANCE_M
+  );
+}
+
 /** Completes partial or contradictory heights, preserving the total height that a permit fixes. */
 export function deriveDimensions(stated: StatedDimensions): DerivedDimensions {
   const hubHeightM = discardPlaceholderSize(stated.hubHeightM);
@@ -39,10 +49,7 @@ export function deriveDimensions(stated: StatedDimensions): DerivedDimensions {
     stated.totalHeightM && stated.totalHeightM >= MIN_TOTAL_HEIGHT_M ? stated.totalHeightM : null;
 
   if (hubHeightM !== null && rotorDiameterM !== null && rotorDiameterM < 2 * hubHeightM) {
-    const tipHeightM = getTipHeightM({ hubHeightM, rotorDiameterM });
-    const isConsistent =
-      statedTotalM === null || Math.abs(tipHeightM - statedTotalM) <= TOTAL_TOLERANCE_M;
-    if (isConsistent || stated.isBuilt) {
+    if (isTotalConsistent({ hubHeightM, rotorDiameterM }, statedTotalM) || stated.isBuilt) {
       return { hubHeightM, rotorDiameterM, dimensionsSource: 'registered' };
     }
   }

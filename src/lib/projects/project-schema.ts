@@ -141,10 +141,14 @@ export const projectSchema = z.extend(projectDetailsSchema, {
     ),
 });
 
-/** Returns the code of the first rule that `turbine` breaks, or null when it is valid. */
+/** Returns the code of the first rule of `schema` that `value` breaks, or null when it is valid. */
+export function findIssueCode(schema: z.ZodMiniType, value: unknown): ValidationCode | null {
+  const issue = schema.safeParse(value).error?.issues[0];
+  return issue ? (issue.message as ValidationCode) : null;
+}
+
 export function getTurbineIssueCode(
   turbine: Omit<Turbine, 'id' | 'dimensionsSource'>,
 ): ValidationCode | null {
-  const issue = turbineSchema.safeParse(turbine).error?.issues[0];
-  return issue ? (issue.message as ValidationCode) : null;
+  return findIssueCode(turbineSchema, turbine);
 }

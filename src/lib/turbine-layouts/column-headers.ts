@@ -1,4 +1,4 @@
-import type { ColumnRole } from './layout';
+import { type ColumnMapping, type ColumnRole, getColumnRole } from './layout';
 
 /** The north and east columns of one position are named in the same style. */
 export interface AxisHeader {
@@ -6,17 +6,20 @@ export interface AxisHeader {
   style: 'geographic' | 'compass' | 'cartesian';
 }
 
-/** Why a column that looks like a height was left unused. */
-export type HeaderCaution = 'aboveSeaLevel' | 'otherUnit' | 'unspecifiedHeight';
+/** Why a column that looks relevant is unused. Its message is at `files.cautions.<code>`. */
+type ColumnCaution =
+  'aboveSeaLevel' | 'otherUnit' | 'unspecifiedHeight' | 'repeatedValue' | 'repeatedAxis';
 
 // Patterns match the output of `normalizeHeader`. "h.{0,3}jd" is "höjd", also as "hoejd" or after
 // a wrong encoding, and shortened names are those of shapefiles and of the public registry.
 const VALUE_HEADERS: [ColumnRole, RegExp][] = [
   ['dimensionsSource', /^(?:dimensions ?source|mattens kalla)$/],
   ['alternative', /^(?:layout ?)?(?:alternative?|layout|scenario)(?: namn| name)?$/],
+  // Before the hub's entry, for a name such as "Totalhöjd (navhöjd + rotorradie)".
+  ['totalHeight', /^total ?(?:h.{0,3}jd|height)/],
   [
     'hubHeight',
-    /nav ?h.{0,3}jd|hub ?h(?:eight|gt|t|\b)|h.{0,3}jd (?:till )?nav|^(?:nav|hub|hh)(?: m)?$/,
+    /nav ?h.{0,3}jd|hub ?h(?:eight|gt|t|\b)|h.{0,3}jd (?:till )?nav|^(?:nav|navets?|hub)\b.*\b(?:h.{0,3}jd|height|mark|ground)|(?:height|mark|ground) (?:nav|hub)\b|^(?:nav|hub|hh)(?: m)?$/,
   ],
   [
     'rotorDiameter',
@@ -24,9 +27,12 @@ const VALUE_HEADERS: [ColumnRole, RegExp][] = [
   ],
   [
     'totalHeight',
-    /(?:tot(?:al)?|tip|spets|max(?:imal|imum)?|overall) ?(?:h.{0,3}jd|h(?:eight|gt|t)?\b)|h.{0,3}jd over mark|height above ground|^(?:total|tip|th)(?: m)?$/,
+    /(?:tot(?:al)?|tip|spets|max(?:imal|imum)?|overall) ?(?:h.{0,3}jd|h(?:eight|gt|t)?\b)|h.{0,3}jd (?:over|ovan|ovanfor) mark|height above ground|^(?:total|tip|th)(?: m)?$/,
   ],
-  ['groundElevation', /mark ?(?:h.{0,3}jd|niva)|terrang ?h|^(?:ground|terrain|base elev)/],
+  [
+    'groundElevation',
+    /mark ?(?:h.{0,3}jd|niva)|terrang ?h|^(?:ground|terrain|base elev)|(?:^|hav[a-z]* )mark(?: m| moh)?$/,
+  ],
 ];
 
 const AXIS_HEADERS: [AxisHeader, RegExp][] = [
@@ -38,8 +44,11 @@ const AXIS_HEADERS: [AxisHeader, RegExp][] = [
   [{ axis: 'north', style: 'cartesian' }, /\by\b/],
 ];
 
+// After a wrong encoding, "möh" normalizes to "m h", "msh" or "m a h".
 const ABOVE_SEA_LEVEL =
-  /\bm ?o ?h\b|jdmoh|\b(?:m ?)?a ?m? ?s ?l\b|\bmsl\b|o(?:ver)? hav|sea level|\brh ?(?:2000|70)|plush|altitud/;
+  /\bm ?[oas]? ?h\b|\bo ?h\b|jdm?oh|\b(?:m ?)?a ?m? ?s ?l\b|\bmsl\b|(?:\bo|over|ovan|ovanfor) ?hav|havs(?:niva|yta)|\bsea\b|\brh ?(?:2000|70)|plush|altitud|in[kc]l[a-z]* (?:mark|ground)/;
+/** The gap below the rotor is named like a tip height or a ground elevation, and is neither. */
+const CLEARANCE = /frigang|clearance|\b(?:lower|lowest|min|minimum|lagsta|nedre)\b.*(?:tip|spets)/;
 const OTHER_UNIT = /\b(?:ft|feet|fot|km|dm|cm|mm)\b/;
 const UNSPECIFIED_HEIGHT =
   /^(?:z|h.{0,3}jd|height|elev|elevation|altitude|tornh.{0,3}jd|tower height)\b/;
@@ -58,15 +67,21 @@ function normalizeHeader(header: string): string {
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/koord|coord|sweref|wgs/g, ' $&')
+    .replace(/\+ ?(?=h)/, ' plus')
     .replace(/[^a-z\d]+/g, ' ')
     .trim();
 }
 
 function matchValueRole(name: string): ColumnRole | null {
+  if (CLEARANCE.test(name)) return null;
   return VALUE_HEADERS.find(([, pattern]) => pattern.test(name))?.[0] ?? null;
 }
 
-export function getHeaderCaution(header: string): HeaderCaution | null {
+export function isAboveSeaLevel(header: string): boolean {
+  return ABOVE_SEA_LEVEL.test(normalizeHeader(header));
+}
+
+function getHeaderCaution(header: string): ColumnCaution | null {
   const name = normalizeHeader(header);
   const role = matchValueRole(name);
   if (!role) return UNSPECIFIED_HEIGHT.test(name) ? 'unspecifiedHeight' : null;
@@ -84,6 +99,30 @@ export function getAxisHeader(header: string): AxisHeader | null {
   const name = normalizeHeader(header);
   if (matchValueRole(name) || ABOVE_SEA_LEVEL.test(name)) return null;
   return AXIS_HEADERS.find(([, pattern]) => pattern.test(name))?.[0] ?? null;
+}
+
+function isSameAxisHeader(header: string, otherHeader: string): boolean {
+  const axisHeader = getAxisHeader(header);
+  // Each entry of AXIS_HEADERS is one object, so identity compares both axis and style.
+  return axisHeader !== null && axisHeader === getAxisHeader(otherHeader);
+}
+
+/** Returns what the preview must say about the column at `index`, given the current `mapping`. */
+export function getColumnCaution(
+  headers: string[],
+  mapping: ColumnMapping,
+  index: number,
+): ColumnCaution | null {
+  const header = headers[index] ?? '';
+  const caution = getHeaderCaution(header);
+  if (getColumnRole(mapping, index)) return caution === 'unspecifiedHeight' ? null : caution;
+  if (caution) return caution;
+  const role = getValueRole(header);
+  if (role && mapping[role] !== undefined) return 'repeatedValue';
+  const isRepeatedAxis = [mapping.north, mapping.east].some(
+    (usedIndex) => usedIndex !== undefined && isSameAxisHeader(header, headers[usedIndex] ?? ''),
+  );
+  return isRepeatedAxis ? 'repeatedAxis' : null;
 }
 
 /** Whether `text` can be a turbine table's column name, or a unit below one. */

@@ -1,12 +1,11 @@
 import { parseCoordinatePair, parseSingleValue } from '~/lib/coordinates/parse-coordinates';
-import { isNorthing } from '~/lib/coordinates/resolve-position';
+import { isNorthing, MAX_RT90_EASTING_M } from '~/lib/coordinates/resolve-position';
 import { isWithinBounds, SWEDEN_BOUNDS } from '~/lib/geo/position';
 
 export type CoordinateKind = 'northing' | 'easting' | 'latitude' | 'longitude' | 'pair';
 
 /** Tells a coordinate from a height or a count in the same range. */
-const COORDINATE_PRECISION = /\d{5}|\d\D\d{3}|[°º]/;
-const MAX_EASTING_M = 2_000_000;
+const COORDINATE_PRECISION = /\d{5}|\d\D\d{3}|[°º] ?\d|[.,]\d+ ?[°º]/;
 
 function classifyPair(cell: string): CoordinateKind | null {
   const { value, error } = parseCoordinatePair(cell);
@@ -21,7 +20,7 @@ export function classifyCell(cell: string): CoordinateKind | null {
   if (!value) return classifyPair(cell);
   const { number, isGrid } = value;
   if (isNorthing(number)) return 'northing';
-  if (isGrid) return number > 0 && number < MAX_EASTING_M ? 'easting' : null;
+  if (isGrid) return number > 0 && number <= MAX_RT90_EASTING_M ? 'easting' : null;
   if (number >= SWEDEN_BOUNDS.south && number <= SWEDEN_BOUNDS.north) return 'latitude';
   return number >= SWEDEN_BOUNDS.west && number <= SWEDEN_BOUNDS.east ? 'longitude' : null;
 }

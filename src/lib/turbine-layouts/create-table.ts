@@ -1,6 +1,6 @@
 import { parseDecimal } from '~/lib/numbers/parse-decimal';
 
-import { isKnownHeader } from './column-headers';
+import { isAboveSeaLevel, isKnownHeader } from './column-headers';
 import { classifyCell } from './coordinate-cells';
 import { detectPositionColumns, detectValueColumns } from './detect-columns';
 import { findBest } from './find-best';
@@ -31,8 +31,20 @@ function countKnownHeaders(row: TableRow): number {
 function isHeaderContinuation(row: TableRow | undefined): boolean {
   if (!row) return false;
   const wordCount = getFilledCells(row).filter((cell) => !NO_UNIT.test(cell)).length;
-  const isTitle = getFilledCells(row).length === 1 && row.cells[0] !== '';
-  return !isTitle && countKnownHeaders(row) === wordCount;
+  return countKnownHeaders(row) === wordCount;
+}
+
+function isTitle(row: TableRow | undefined): boolean {
+  return row !== undefined && getFilledCells(row).length === 1 && row.cells[0] !== '';
+}
+
+/** A merged cell that says "above sea level" also applies to the nameless cells on its right. */
+function joinHeaderCells(headerRows: TableRow[], index: number): string {
+  const cells = headerRows.map((row) => row.cells[index] ?? '');
+  const topCells = headerRows[0]?.cells.slice(0, index) ?? [];
+  const mergedCell = topCells.filter((cell) => cell !== '').at(-1) ?? '';
+  if (cells[0] === '' && cells[1] && isAboveSeaLevel(mergedCell)) cells[0] = mergedCell;
+  return cells.join(' ').trim();
 }
 
 function findHeaderRange(rows: TableRow[]): HeaderRange {
@@ -41,7 +53,7 @@ function findHeaderRange(rows: TableRow[]): HeaderRange {
   if (bestRow && countKnownHeaders(bestRow) >= 2) {
     const index = rows.indexOf(bestRow);
     return [
-      isHeaderContinuation(rows[index - 1]) ? index - 1 : index,
+      isHeaderContinuation(rows[index - 1]) && !isTitle(rows[index - 1]) ? index - 1 : index,
       isHeaderContinuation(rows[index + 1]) ? index + 2 : index + 1,
     ];
   }
@@ -68,19 +80,16 @@ function countUsedColumns({ cells }: TableRow): number {
  */
 export function createTable(rows: TableRow[], sheetName: string | null = null): LayoutTable {
   const columnCount = rows.reduce((count, row) => Math.max(count, countUsedColumns(row)), 0);
-  const headers = new Array<string>(columnCount).fill('');
   if (columnCount > IMPORT_LIMITS.maxColumnCount) {
+    const headers = new Array<string>(columnCount).fill('');
     return { sheetName, headers, titleRows: [], rows, detectedMapping: {} };
   }
 
   const [startIndex, endIndex] = findHeaderRange(rows);
   const headerRows = rows.slice(startIndex, endIndex);
-  for (const index of headers.keys()) {
-    headers[index] = headerRows
-      .map(({ cells }) => cells[index] ?? '')
-      .join(' ')
-      .trim();
-  }
+  const headers = Array.from({ length: columnCount }, (_, index) =>
+    joinHeaderCells(headerRows, index),
+  );
   const maxCellCount = headerRows.at(-1)?.cells.length ?? Infinity;
   const dataRows = rows
     .slice(endIndex)

@@ -5,9 +5,9 @@ import { analyse } from 'chardet';
 const SAMPLE_SIZE_BYTES = 8192;
 
 /**
- * What Excel, Notepad and GIS software write in Sweden, most specific first. A table has too few
- * words for chardet to rank the single-byte encodings, so those are not candidates. It always
- * lists ASCII, which the Encoding Standard decodes as Windows-1252.
+ * What Excel, Notepad and GIS software write in Sweden, most specific first. chardet has no option
+ * to limit its candidates, and a table has so few words that its `detect` takes some Swedish ones
+ * for ISO-8859-2 or Shift_JIS. It always lists ASCII, which is decoded as Windows-1252.
  */
 const CANDIDATE_ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'ASCII'];
 

@@ -1,6 +1,6 @@
 import type { CoordinateError } from '~/lib/coordinates/coordinate-result';
 import type { TurbineValues } from '~/lib/projects/create-project';
-import type { DimensionsSource, Project } from '~/lib/projects/project';
+import { type DimensionsSource, isSizeAssumed, type Project } from '~/lib/projects/project';
 import type { ValidationCode } from '~/lib/projects/project-schema';
 
 const MAX_QUOTED_LENGTH = 60;
@@ -84,8 +84,10 @@ export type LayoutSource =
   | { format: 'project'; metadata: ProjectMetadata; layout: Layout };
 
 /** For a turbine that arrives with its `dimensionsSource`, which does not tell the fields apart. */
-export function getAssumedFields(source: DimensionsSource): ImportedTurbine['assumedFields'] {
-  return source === 'derived' || source === 'default' ? ['hubHeightM', 'rotorDiameterM'] : [];
+export function getAssumedFields(
+  dimensionsSource: DimensionsSource,
+): ImportedTurbine['assumedFields'] {
+  return isSizeAssumed({ dimensionsSource }) ? ['hubHeightM', 'rotorDiameterM'] : [];
 }
 
 export function hasPositionColumns({ north, east, position }: ColumnMapping): boolean {

@@ -56,6 +56,22 @@ describe('the same two turbines', () => {
       'Verk Nord Öst Navhöjd (m) Rotordiameter (m)\n1 6 610 529 505 172 166,5 162\n2 6 608 997 505 919 179 175',
     ],
     [
+      'well-known text of multi-points',
+      'WKT,hub,rotor\n"MULTIPOINT ((505172 6610529))",166.5,162\n"MULTIPOINT ((505919 6608997))",179,175',
+    ],
+    [
+      'a PDF table with east first',
+      'Verk nr Öst Nord Navhöjd Rotor\n6 505172 6610529 166,5 162\n7 505919 6608997 179 175',
+    ],
+    [
+      'a PDF table with east first and grouped digits',
+      'Verk Öst Nord Navhöjd Rotor\n6 505 172 6 610 529 166,5 162\n7 505 919 6 608 997 179 175',
+    ],
+    [
+      'a PDF table with spaced degrees, minutes and seconds',
+      'Lat Lon Nav Rotor\n59° 37\' 58.32" N 15° 5\' 30.16" E 166,5 162\n59° 37\' 8.76" N 15° 6\' 17.69" E 179 175',
+    ],
+    [
       'RT 90 first, named X and Y',
       'X;Öst;Y;Nord;Nav;Rotor\n6612757;505172;1459750;6610529;166,5;162\n6611215;505919;1460479;6608997;179;175',
     ],
@@ -92,4 +108,27 @@ describe('the same two turbines', () => {
   ])('are located without a header in %j', (text) => {
     expect(readTextTurbines(text)).toMatchObject(POSITIONS);
   });
+});
+
+describe('a PDF row whose heights resemble an easting', () => {
+  const line = '505 172 6 610 529 290 175';
+
+  it('is split in the order that the header gives', () => {
+    expect(readTextTurbines('Öst Nord Totalhöjd Rotor', line)).toMatchObject([POSITIONS[0]]);
+  });
+
+  it('is rejected when the header gives no order', () => {
+    const { rejectedRows } = readTextLayout(
+      'X Y Totalhöjd Rotor',
+      '505 919 6 608 997 250 175',
+      line,
+    );
+    expect(rejectedRows).toMatchObject([{ rowNumber: 3, cause: 'coordinates.ambiguous' }]);
+  });
+});
+
+it('reads no heights from a PDF table whose units cannot be matched to the columns', () => {
+  expect(readTextTurbines('Nord Öst Totalhöjd', '(möh)', '6610529 505172 400')).toMatchObject([
+    { dimensionsSource: 'default' },
+  ]);
 });

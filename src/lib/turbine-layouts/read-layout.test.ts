@@ -119,6 +119,7 @@ describe('refusals', () => {
     ['unsupportedFormat', '%PDF-1.7'],
     ['unsupportedFormat', '<?xml version="1.0"?><kml/>'],
     ['unsupportedFormat', zipSync({ 'doc.kml': strToU8('<kml/>') })],
+    ['unsupportedFormat', 'PROJCS["SWEREF99_TM",GEOGCS["GCS_SWEREF99",6378137.0]]'],
     ['legacyWorkbook', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1)],
     ['damagedWorkbook', createWorkbook({ Layout: SHEET_ROWS }).slice(0, 300)],
     ['invalidJson', '{"type": "FeatureCollection", "features": ['],

@@ -10,8 +10,8 @@ import { readWorkbook } from './read-workbook';
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files, and of .xlsx files with a password. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-/** PDF, RTF, XML (KML, GPX, HTML), and binary data. */
-const UNSUPPORTED_CONTENT = /^(?:%PDF|\{\\rtf|<[?!a-z])|\0/i;
+/** PDF, RTF, XML (KML, GPX, HTML), a shapefile's .prj, and binary data. */
+const UNSUPPORTED_CONTENT = /^(?:%PDF|\{\\rtf|<[?!a-z]|(?:PROJ|GEOG)CR?S\[)|\0/i;
 /** Also JSON behind a comment or a code fence, whose commas must not be read as a table's. */
 const JSON_CONTENT = /^(?:\[\s*)?\{|\{\s*"type"\s*:/;
 const OPENING_LENGTH = 1024;

@@ -1,23 +1,30 @@
 import { createTable } from './create-table';
 import { detectPositionColumns } from './detect-columns';
 import type { LayoutTable, TableRow } from './layout';
+import { findFirstAxis, splitSpacedLine } from './split-spaced-line';
 
-const NORTHING = '[67] ?\\d{3} ?\\d{3}(?:[.,]\\d+)?';
-const EASTING = '\\d{3} ?\\d{3}(?:[.,]\\d+)?';
-const GRID_PAIRS = [`(${NORTHING}) +(${EASTING})`, `(${EASTING}) +(${NORTHING})`].map(
-  (pattern) => new RegExp(`(^| )${pattern}(?= |$)`),
-);
+/** Longer lines are prose, and would make the cell pattern slow. */
+const MAX_LINE_LENGTH = 1000;
+const HEADER_LINE_COUNT = 30;
 
-/** A unit or a bracketed remark belongs to the word or number before it. */
-const CELL = /\S+(?: +(?:\([^)]*\)|\[[^\]]*\]|(?:m|möh|m\.ö\.h\.?|height|diameter)(?= |$)))*/gi;
+function splitRows(text: string): TableRow[] {
+  const lines = text.split('\n').map((line) => line.replace(/\s+/g, ' ').trim());
+  const shortLines = lines.filter((line) => line.length <= MAX_LINE_LENGTH);
+  const firstAxis = findFirstAxis(shortLines.slice(0, HEADER_LINE_COUNT));
+  return lines.flatMap((line, index): TableRow[] => {
+    if (line === '') return [];
+    const number = index + 1;
+    const cells = line.length > MAX_LINE_LENGTH ? [line] : splitSpacedLine(line, firstAxis);
+    return [cells ? { number, cells } : { number, cells: [line], cause: 'coordinates.ambiguous' }];
+  });
+}
 
-/** Removes the spaces that group the digits of a SWEREF 99 TM pair. */
-function joinGroupedDigits(line: string): string {
-  const pattern = GRID_PAIRS.find((gridPair) => gridPair.test(line));
-  if (!pattern) return line;
-  return line.replace(pattern, (_match, space: string, first: string, second: string) =>
-    [space, first.replaceAll(' ', ''), ' ', second.replaceAll(' ', '')].join(''),
-  );
+function getMedianCellCount(rows: TableRow[]): number {
+  const cellCounts = rows
+    .filter(({ cause }) => cause !== 'coordinates.ambiguous')
+    .map(({ cells }) => cells.length)
+    .sort((first, second) => first - second);
+  return cellCounts[Math.floor(cellCounts.length / 2)] ?? 0;
 }
 
 /**
@@ -25,29 +32,21 @@ function joinGroupedDigits(line: string): string {
  * trace there, so a row or a header with an unusual cell count cannot be matched to the columns.
  */
 export function readSpacedText(text: string): LayoutTable {
-  const allRows = text.split('\n').flatMap((line, index): TableRow[] => {
-    const cells = joinGroupedDigits(line.replace(/\s/g, ' ')).match(CELL);
-    return cells ? [{ number: index + 1, cells }] : [];
-  });
+  const allRows = splitRows(text);
   const table = createTable(allRows);
-  const cellCounts = table.rows
-    .map(({ cells }) => cells.length)
-    .sort((first, second) => first - second);
-  const columnCount = cellCounts[Math.floor(cellCounts.length / 2)] ?? 0;
-  const rows = table.rows.map(({ number, cells }): TableRow =>
+  const columnCount = getMedianCellCount(table.rows);
+  const rows = table.rows.map(({ number, cells, cause }): TableRow =>
     cells.length === columnCount
       ? { number, cells }
-      : { number, cells, cause: 'files.causes.cellCount' },
+      : { number, cells, cause: cause ?? 'files.causes.cellCount' },
   );
-  const headers = table.headers.filter((header) => header !== '');
-  if (headers.length === columnCount) return { ...table, headers, rows };
 
-  const emptyHeaders = new Array<string>(columnCount).fill('');
-  return {
-    ...table,
-    headers: emptyHeaders,
-    titleRows: allRows.slice(0, allRows.length - rows.length),
-    rows,
-    detectedMapping: detectPositionColumns(emptyHeaders, rows),
-  };
+  const leadingRows = allRows.slice(0, allRows.length - rows.length);
+  const headerRows = leadingRows.slice(table.titleRows.length);
+  const isAligned = headerRows.every(({ cells }) => cells.length === columnCount);
+  if (isAligned) return { ...table, headers: table.headers.slice(0, columnCount), rows };
+
+  const headers = new Array<string>(columnCount).fill('');
+  const detectedMapping = detectPositionColumns(headers, rows);
+  return { ...table, headers, titleRows: leadingRows, rows, detectedMapping };
 }

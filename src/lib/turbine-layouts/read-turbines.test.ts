@@ -26,6 +26,14 @@ describe('dimensions', () => {
     'Totalhöjd (möh)',
     'Totalhöjd m.ö.h.',
     'Totalhöjd över havet',
+    'Totalhöjd ö.h.',
+    'Totalhöjd ovan havet',
+    'Totalhöjd inkl. markhöjd',
+    'Totalhöjd (mÃ¶h)',
+    'Tip height above sea',
+    'Lower tip height',
+    'Ground clearance',
+    'Frigång, höjd över mark',
     'Tip height (m a.s.l.)',
     'tip_height_amsl',
     'Navhöjd RH2000',
@@ -44,6 +52,15 @@ describe('dimensions', () => {
     expect(
       readTextTurbines('N;E;Totalhöjd', 'm;m;möh', '6610529;505172;290')[0].dimensionsSource,
     ).toBe('default');
+  });
+
+  it('applies a merged sea-level cell to every column below it', () => {
+    const [turbine] = readTextTurbines(
+      'N;E;Höjd över havet;;Höjd över mark',
+      ';;Mark;Totalhöjd;Totalhöjd',
+      '6610529;505172;150;400;250',
+    );
+    expect(turbine).toMatchObject({ groundElevationM: 150, hubHeightM: 161.3 });
   });
 
   it('reads the ground elevation above sea level', () => {

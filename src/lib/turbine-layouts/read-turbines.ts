@@ -1,6 +1,6 @@
 import type { Position } from '~/lib/geo/position';
 import { parseDecimal } from '~/lib/numbers/parse-decimal';
-import { groundElevationSchema } from '~/lib/projects/project-schema';
+import { findIssueCode, groundElevationSchema } from '~/lib/projects/project-schema';
 
 import {
   type ColumnMapping,
@@ -15,12 +15,12 @@ import {
   type TableRow,
 } from './layout';
 import { createPositionReader, getPositionCells } from './read-position';
-import { findIssue, resolveSize } from './resolve-size';
+import { resolveSize } from './resolve-size';
 import { unescapeFormula } from './spreadsheet-text';
 
 const SIZE_ROLES = ['hubHeight', 'rotorDiameter', 'totalHeight'] as const;
 
-const MISSING_VALUE = /^(?:[-–—?]?|n\/?a|null|none|okänd|unknown)$/i;
+const MISSING_VALUE = /^(?:[-–—?]?|n\/?a|<?null>?|none|okänd|unknown)$/i;
 /** The mean of a coordinate column is a valid position, but no turbine stands there. */
 const SUMMARY_LABEL = /^(?:summa|sum|totalt?|medel|medelvärde|genomsnitt|mean|average):?$/i;
 const METRE_UNIT = /\s*(?:m|meter|metres?|meters)\.?$/i;
@@ -57,7 +57,7 @@ function readTurbine(
   }
 
   const groundElevationM = parseMetres(groundCell);
-  const groundIssue = findIssue(groundElevationSchema, groundElevationM);
+  const groundIssue = findIssueCode(groundElevationSchema, groundElevationM);
   if (groundIssue) return rejectRow(row, groundIssue, [groundCell]);
 
   // Registers write 0 for an unknown size.

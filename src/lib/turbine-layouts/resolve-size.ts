@@ -1,14 +1,12 @@
-import type * as z from 'zod/mini';
-
-import { deriveDimensions } from '~/lib/projects/derive-dimensions';
+import { deriveDimensions, isTotalConsistent } from '~/lib/projects/derive-dimensions';
 import {
   DEFAULT_DIMENSIONS,
   type DimensionsSource,
-  getTipHeightM,
   type TurbineDimensions,
 } from '~/lib/projects/project';
 import {
   dimensionsSchema,
+  findIssueCode,
   hubHeightSchema,
   rotorDiameterSchema,
   totalHeightSchema,
@@ -16,8 +14,6 @@ import {
 } from '~/lib/projects/project-schema';
 
 import { getAssumedFields, type ImportedTurbine } from './layout';
-
-const TOTAL_TOLERANCE_M = 1;
 
 export interface StatedSize {
   hubHeightM: number | null;
@@ -29,11 +25,6 @@ export interface StatedSize {
 
 export interface ResolvedSize extends Pick<ImportedTurbine, 'assumedFields' | 'hasTotalMismatch'> {
   dimensions: TurbineDimensions & { dimensionsSource: DimensionsSource };
-}
-
-export function findIssue(schema: z.ZodMiniType, value: unknown): ValidationCode | null {
-  const issue = schema.safeParse(value).error?.issues[0];
-  return issue ? (issue.message as ValidationCode) : null;
 }
 
 function parseDimensionsSource(text: string, size: TurbineDimensions): DimensionsSource {
@@ -53,14 +44,12 @@ function keepStatedSize(
   // A turbine that was copied from the registry and exported may be outside the editor's ranges.
   const isExported =
     dimensionsSource !== 'entered' && size.hubHeightM > 0 && size.rotorDiameterM > 0;
-  const issue = isExported ? null : findIssue(dimensionsSchema, size);
+  const issue = isExported ? null : findIssueCode(dimensionsSchema, size);
   if (issue) return issue;
-  const tipHeightM = getTipHeightM(size);
   return {
     dimensions: { ...size, dimensionsSource },
     assumedFields: getAssumedFields(dimensionsSource),
-    hasTotalMismatch:
-      Math.abs(tipHeightM - (stated.totalHeightM ?? tipHeightM)) > TOTAL_TOLERANCE_M,
+    hasTotalMismatch: !isTotalConsistent(size, stated.totalHeightM),
   };
 }
 
@@ -68,10 +57,10 @@ function completePartialSize(stated: StatedSize): ResolvedSize | ValidationCode 
   const { hubHeightM, rotorDiameterM, totalHeightM } = stated;
   const dimensions = deriveDimensions(stated);
   const issue =
-    (hubHeightM === null ? null : findIssue(hubHeightSchema, hubHeightM)) ??
-    (rotorDiameterM === null ? null : findIssue(rotorDiameterSchema, rotorDiameterM)) ??
-    (totalHeightM === null ? null : findIssue(totalHeightSchema, totalHeightM)) ??
-    findIssue(dimensionsSchema, dimensions);
+    (hubHeightM === null ? null : findIssueCode(hubHeightSchema, hubHeightM)) ??
+    (rotorDiameterM === null ? null : findIssueCode(rotorDiameterSchema, rotorDiameterM)) ??
+    (totalHeightM === null ? null : findIssueCode(totalHeightSchema, totalHeightM)) ??
+    findIssueCode(dimensionsSchema, dimensions);
   if (issue) return issue;
   const assumedFields = (['hubHeightM', 'rotorDiameterM'] as const).filter(
     (field) => stated[field] !== dimensions[field],

@@ -112,6 +112,8 @@ export const files: Translation<'files'> = {
     aboveSeaLevel: 'Höjd över havet är inte verkets höjd.',
     otherUnit: 'Höjder måste anges i meter.',
     unspecifiedHeight: 'Namnet säger inte vilken höjd det är.',
+    repeatedValue: 'En annan kolumn läses för det här värdet. Kontrollera att det är rätt kolumn.',
+    repeatedAxis: 'Andra koordinater läses. Om det här är fler verk, ge dem egna rader.',
   },
   blockers: {
     noColumns: 'Välj de kolumner som innehåller nord och öst.',
