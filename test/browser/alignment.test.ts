@@ -49,14 +49,14 @@ testInBrowser('the sun corrects heading and pitch', NORTH, async (app) => {
 testInBrowser('a diagonal skyline drag corrects heading and leaves pitch', NORTH, async (app) => {
   const trueLabel = await measureLabel(app);
   await app.setState({ headingDeg: 38, compassErrorDeg: 8 });
-  await openAlignment(app, 'skyline');
-  await app.getByRole('slider', 'alignment.skyline.slider').waitFor();
+  await openAlignment(app, 'horizon');
+  await app.getByRole('slider', 'alignment.horizon.slider').waitFor();
   await app.page.mouse.move(100, 400);
   await app.page.mouse.down();
   // The movement that activates the gesture is not part of the drag.
   await app.page.mouse.move(102, 400);
   await app.page.mouse.move(102 + toPixels(8), 360, { steps: 8 });
   await app.page.mouse.up();
-  await applyAlignment(app, 'skyline');
+  await applyAlignment(app, 'horizon');
   assertWithinHalfDegree(await measureLabel(app), trueLabel);
 });

@@ -6,6 +6,7 @@ import { createCameraMatrix, projectDirection } from '~/lib/projection/camera';
 import { createOwnProject } from '../../dev/fixture/own-projects';
 import { PHONE_VIEWPORT } from '../support/overlay-arbitraries';
 import { createCrowd, createTestScene } from '../support/scenes';
+import { retryAssertion, waitUntilDrawn } from './harness/overlay-waits';
 import { measurePan, prepareForPan } from './harness/pan-measurement';
 import { testInBrowser } from './harness/test-in-browser';
 
@@ -61,13 +62,17 @@ function measureTower(page, index) {
   });
 }
 
+/** Returns a rotor's transform before and after ten frames. */
 async function readRotorTransforms(page) {
   const rotor = page.getByTestId('drawn-rotor-polar-1-6');
-  await rotor.waitFor();
-  await page.waitForTimeout(1000);
-  const before = await rotor.evaluate(({ style }) => style.transform);
-  await page.waitForTimeout(500);
-  return [before, await rotor.evaluate(({ style }) => style.transform)];
+  await waitUntilDrawn(rotor);
+  return rotor.evaluate(async ({ style }) => {
+    await new Promise(requestAnimationFrame);
+    const before = style.transform;
+    for (let frameIndex = 0; frameIndex < 10; frameIndex++)
+      await new Promise(requestAnimationFrame);
+    return [before, style.transform];
+  });
 }
 
 testInBrowser(
@@ -81,17 +86,18 @@ testInBrowser(
       { headingDeg: 20, pitchDeg: -10, rollDeg: -40 },
     ]) {
       await app.setState(orientation);
-      await app.page.waitForTimeout(3000);
-      for (const index of [0, 5, 11]) {
-        for (const [part, drawn] of Object.entries(await measureTower(app.page, index))) {
-          const expected = projectTurbine(index, part, orientation);
-          const errorPx = Math.hypot(drawn.x - expected.x, drawn.y - expected.y);
-          assert.ok(
-            errorPx < 2,
-            `${part} of turbine ${index} is ${errorPx} px off at ${JSON.stringify(orientation)}`,
-          );
+      await retryAssertion(async () => {
+        for (const index of [0, 5, 11]) {
+          for (const [part, drawn] of Object.entries(await measureTower(app.page, index))) {
+            const expected = projectTurbine(index, part, orientation);
+            const errorPx = Math.hypot(drawn.x - expected.x, drawn.y - expected.y);
+            assert.ok(
+              errorPx < 2,
+              `${part} of turbine ${index} is ${errorPx} px off at ${JSON.stringify(orientation)}`,
+            );
+          }
         }
-      }
+      });
     }
   },
 );
@@ -100,8 +106,7 @@ testInBrowser(
   'a tap on a turbine in a crowd shows its label, which opens its details',
   createOptions(ROW, { pitchDeg: 8 }),
   async (app) => {
-    await app.page.getByTestId('turbine-label-polar-1-1').waitFor({ state: 'attached' });
-    await app.page.waitForTimeout(1000);
+    await waitUntilDrawn(app.page.getByTestId('turbine-label-polar-1-1'));
     const labelCounts = await Promise.all(
       ROW.map((_, index) => app.page.getByTestId(`turbine-label-polar-1-${index + 1}`).count()),
     );

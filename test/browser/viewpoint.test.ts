@@ -4,6 +4,7 @@ import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { NORTH_PROJECT } from '../../dev/fixture/own-projects';
 import type { AppSession } from './harness/app-session';
 import { dragPointer, getMapPoint, waitForMaps } from './harness/map-driver';
+import { retryAssertion } from './harness/overlay-waits';
 import { testInBrowser } from './harness/test-in-browser';
 
 const START = { path: '/viewpoint?projectId=north', ownProjects: [NORTH_PROJECT] };
@@ -12,8 +13,6 @@ const CENTER_X_PX = 393 / 2;
 const SKY_Y_PX = 260;
 
 async function getLabelCenterXPx({ page }: AppSession): Promise<number> {
-  // Animated styles reach the page a frame after their shared values change.
-  await page.waitForTimeout(300);
   const box = await page.getByTestId('turbine-label-north-1-1').boundingBox();
   assert.ok(box);
   return box.x + box.width / 2;
@@ -29,15 +28,19 @@ testInBrowser('a point on the map opens a view that faces the project', START, a
     .getByTestId('turbine-label-north-1-1')
     .getByText(/3\.0 km/)
     .waitFor();
-  assert.ok(Math.abs((await getLabelCenterXPx(app)) - CENTER_X_PX) < 2);
+  await retryAssertion(async () => {
+    assert.ok(Math.abs((await getLabelCenterXPx(app)) - CENTER_X_PX) < 2);
+  });
 });
 
 testInBrowser('a drag moves the turbine with the finger', VIEW, async (app) => {
   await app.page.getByTestId('live-overlay').waitFor();
   await dragPointer(app.page, { x: 60, y: SKY_Y_PX }, { x: 180, y: SKY_Y_PX });
-  // The gesture starts only after the finger has moved a few points.
-  const offsetPx = (await getLabelCenterXPx(app)) - CENTER_X_PX;
-  assert.ok(offsetPx > 90 && offsetPx < 123, `The label moved ${offsetPx} px`);
+  await retryAssertion(async () => {
+    // The gesture starts only after the finger has moved a few points.
+    const offsetPx = (await getLabelCenterXPx(app)) - CENTER_X_PX;
+    assert.ok(offsetPx > 90 && offsetPx < 123, `The label moved ${offsetPx} px`);
+  });
 });
 
 testInBrowser('a pinch outwards zooms in', VIEW, async ({ page }) => {

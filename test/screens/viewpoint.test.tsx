@@ -74,6 +74,13 @@ test.each([
   expect(getNotices()).toHaveTextContent(expected);
 });
 
+test('a tap on the notices lists those that the summary leaves out', async () => {
+  await openScreen({ terrainModel: createTerrain({ ridgeHeightM: 150 }) });
+  expect(getNotices()).not.toHaveTextContent(/Trees and buildings/);
+  await pressButton('+1');
+  expect(screen.getByTestId('scene-notes')).toHaveTextContent(/Trees and buildings/);
+});
+
 test('an unreadable terrain file counts as no terrain', async () => {
   await openScreen({ terrainModel: new Uint8Array(40) });
   expect(getNotices()).toHaveTextContent(/No terrain data here/);

@@ -68,20 +68,20 @@ export const scenarios: Scenario[] = [
     prepare: (app) => openAlignment(app, 'sun'),
   },
   {
-    name: 'skyline',
+    name: 'horizon',
     ...RIDGE,
     state: { compassErrorDeg: 4 },
     async prepare(app: AppSession): Promise<void> {
-      await openAlignment(app, 'skyline');
-      await app.getByRole('button', 'alignment.skyline.moveRight').click();
+      await openAlignment(app, 'horizon');
+      await app.getByRole('button', 'alignment.horizon.moveRight').click();
     },
   },
   {
-    name: 'skyline-no-terrain',
+    name: 'horizon-no-terrain',
     ...REMOTE,
     async prepare(app: AppSession): Promise<void> {
-      await openAlignment(app, 'skyline');
-      await app.getByText('alignment.skyline.noTerrain').waitFor();
+      await openAlignment(app, 'horizon');
+      await app.getByText('alignment.horizon.noTerrain').waitFor();
     },
   },
   {

@@ -88,7 +88,7 @@ export const scenarios: Scenario[] = [
     async prepare(app: AppSession): Promise<void> {
       await waitForOverlay(app);
       await app.page.getByTestId('choose-alternative').click();
-      await app.page.getByRole('radio').first().hover();
+      await app.page.getByRole('radio').first().waitFor();
     },
   },
   {

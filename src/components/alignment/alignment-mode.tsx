@@ -64,13 +64,13 @@ export function AlignmentMode({
   const landmarkChoice = useLandmarkChoice(eye, alignmentStore, sensorStore);
   const sun = getSunTarget(eye, useStore(sensorStore, selectCoarseTimeMs));
   const horizon = useHorizonMatch(
-    method === 'skyline' ? eye : null,
+    method === 'horizon' ? eye : null,
     alignmentStore,
     orientation,
     viewport,
   );
   const landmark = landmarkChoice.isTooNear ? null : landmarkChoice.landmark;
-  const target = { landmark, sun, skyline: null }[method];
+  const target = { landmark, sun, horizon: null }[method];
 
   useEffect(() => {
     updateSettings({ isAlignmentHintDismissed: true });
@@ -127,7 +127,7 @@ export function AlignmentMode({
       >
         {method === 'landmark' && <LandmarkInstruction choice={landmarkChoice} position={eye} />}
         {method === 'sun' && <SunInstruction sun={sun} />}
-        {method === 'skyline' && (
+        {method === 'horizon' && (
           <HorizonInstruction status={horizon.status} alignmentStore={alignmentStore} />
         )}
       </AlignmentPanel>

@@ -17,7 +17,7 @@ import { usePalette } from '~/theme/theme-provider';
 
 import { useHeadingCorrection } from './use-heading-correction';
 
-const METHODS = ['landmark', 'sun', 'skyline'] as const;
+const METHODS = ['landmark', 'sun', 'horizon'] as const;
 /** The space between the panel and the centre of the screen, where the user aims. */
 const CENTER_CLEARANCE_PX = 24;
 
@@ -46,7 +46,7 @@ export function AlignmentPanel({
   const palette = usePalette();
   const bottom = Math.max(useSafeAreaInsets().bottom, 12);
   const { headingDeg, headingText } = useHeadingCorrection(alignmentStore);
-  const isSkyline = method === 'skyline';
+  const isHorizonMethod = method === 'horizon';
 
   return (
     <View
@@ -88,8 +88,8 @@ export function AlignmentPanel({
           className="grow"
         />
         <RaisedButton
-          label={t(isSkyline ? 'common.done' : 'alignment.apply')}
-          icon={isSkyline ? Check : Crosshair}
+          label={t(isHorizonMethod ? 'common.done' : 'alignment.apply')}
+          icon={isHorizonMethod ? Check : Crosshair}
           isDisabled={!onApply}
           onPress={() => onApply?.()}
           className="grow"

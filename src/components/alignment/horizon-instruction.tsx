@@ -21,17 +21,17 @@ export function HorizonInstruction({
   alignmentStore,
 }: HorizonInstructionProps): ReactElement {
   const { t } = useTranslation();
-  if (status !== 'ready') return <InstructionRow body={t(`alignment.skyline.${status}`)} />;
+  if (status !== 'ready') return <InstructionRow body={t(`alignment.horizon.${status}`)} />;
   return (
-    <InstructionRow body={t('alignment.skyline.drag')}>
+    <InstructionRow body={t('alignment.horizon.drag')}>
       <RoundButton
         icon={ChevronLeft}
-        label={t('alignment.skyline.moveLeft')}
+        label={t('alignment.horizon.moveLeft')}
         onPress={() => shiftDraft(alignmentStore, -BUTTON_STEP_DEG)}
       />
       <RoundButton
         icon={ChevronRight}
-        label={t('alignment.skyline.moveRight')}
+        label={t('alignment.horizon.moveRight')}
         onPress={() => shiftDraft(alignmentStore, BUTTON_STEP_DEG)}
       />
     </InstructionRow>

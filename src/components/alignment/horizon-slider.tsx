@@ -50,7 +50,7 @@ export function HorizonSlider({
         accessible
         collapsable={false}
         role="slider"
-        aria-label={t('alignment.skyline.slider')}
+        aria-label={t('alignment.horizon.slider')}
         aria-valuemin={-180}
         aria-valuemax={180}
         // Android accepts only integers here.

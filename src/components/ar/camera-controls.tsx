@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { AlignButton } from '~/components/alignment/align-button';
 import { AlignmentPrompt } from '~/components/alignment/alignment-prompt';
 import { BearingScale } from '~/components/overlay/bearing-scale';
-import { MiniMap } from '~/components/overlay/mini-map';
-import { SnapshotMessage } from '~/components/snapshot/snapshot-message';
 import type { SnapshotController } from '~/components/snapshot/use-snapshot';
 import type { AlignmentStore } from '~/lib/alignment/alignment-store';
 import type { AlignmentMethod } from '~/lib/ar/accuracy';
@@ -18,13 +16,11 @@ import type { Alternative, Project } from '~/lib/projects/project';
 import type { Scene } from '~/lib/scene/scene';
 
 import { AccuracyTitleBar } from './accuracy-title-bar';
-import { AlternativeSwitcher } from './alternative-switcher';
+import { BottomControls } from './bottom-controls';
 import { EmptySceneMessage } from './empty-scene-message';
 import { InterruptionMessage } from './interruption-message';
-import { SceneNotices } from './scene-notices';
 import { SensorWarning } from './sensor-warning';
-import { ShutterButton } from './shutter-button';
-import { ShutterRow, ViewControls } from './view-controls';
+import { ViewControls } from './view-controls';
 
 /** The state that outlives a camera session, and the ways to change it. */
 export interface CameraSessionProps {
@@ -50,12 +46,32 @@ interface CameraControlsProps extends CameraSessionProps {
   isAligning: boolean;
   onAlign: () => void;
   onOpenList: () => void;
-  onShutterPress: () => void;
+  onShutterPress: (scene: Scene) => void;
+  onFreeAreaLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Shows one message at a time, so that the turbines below it stay in sight. */
+/** A sensor warning, or else the alignment prompt. */
+function StatusMessage(props: CameraControlsProps): ReactElement {
+  const { liveScene } = props;
+  return (
+    <SensorWarning
+      sensorStore={props.sensorStore}
+      isCalibrationHintDismissed={props.isCalibrationHintDismissed}
+      onDismissCalibrationHint={props.onDismissCalibrationHint}
+    >
+      {liveScene && !props.isAligning && (
+        <AlignmentPrompt
+          alignmentStore={props.alignmentStore}
+          position={liveScene.eye}
+          onAlign={props.onAlign}
+        />
+      )}
+    </SensorWarning>
+  );
+}
+
 function TopControls(props: CameraControlsProps): ReactElement {
-  const { liveScene, snapshot, sensorStore, isAligning } = props;
+  const { liveScene, isAligning } = props;
   return (
     <>
       {/* The scale's space is kept, so that the close button never moves. */}
@@ -64,27 +80,12 @@ function TopControls(props: CameraControlsProps): ReactElement {
       </View>
       <AccuracyTitleBar
         title={props.project.name}
-        sensorStore={sensorStore}
+        sensorStore={props.sensorStore}
         alignmentMethod={props.alignmentMethod}
         isAligning={isAligning}
         onOpenList={liveScene ? props.onOpenList : undefined}
       />
-      <SnapshotMessage snapshot={snapshot} />
-      {liveScene && liveScene.turbines.length > 0 && snapshot.status === 'idle' && (
-        <SensorWarning
-          sensorStore={sensorStore}
-          isCalibrationHintDismissed={props.isCalibrationHintDismissed}
-          onDismissCalibrationHint={props.onDismissCalibrationHint}
-        >
-          {!isAligning && (
-            <AlignmentPrompt
-              alignmentStore={props.alignmentStore}
-              position={liveScene.eye}
-              onAlign={props.onAlign}
-            />
-          )}
-        </SensorWarning>
-      )}
+      {liveScene && isAligning && <StatusMessage {...props} />}
     </>
   );
 }
@@ -110,45 +111,26 @@ function CenterMessage({
   return <EmptySceneMessage scene={liveScene} onOpenDrawnView={onOpenDrawnView} />;
 }
 
-function BottomControls(props: CameraControlsProps): ReactElement {
-  const { liveScene, viewport, orientation } = props;
-  return (
-    <>
-      {liveScene && liveScene.turbines.length > 0 && <SceneNotices scene={liveScene} />}
-      {liveScene && (
-        <AlternativeSwitcher
-          alternatives={props.project.alternatives}
-          selectedId={props.alternative.id}
-          onSelect={props.onSelectAlternative}
-        />
-      )}
-      <ShutterRow
-        left={
-          liveScene && <MiniMap scene={liveScene} viewport={viewport} orientation={orientation} />
-        }
-        right={
-          liveScene && (
-            <AlignButton isAligned={props.alignmentMethod !== null} onPress={props.onAlign} />
-          )
-        }
-      >
-        <ShutterButton
-          isDisabled={!liveScene}
-          isBusy={props.snapshot.status === 'saving'}
-          onPress={props.onShutterPress}
-        />
-      </ShutterRow>
-    </>
-  );
-}
-
 /** Everything above the camera and the overlay. The alignment panel replaces the bottom part. */
 export function CameraControls(props: CameraControlsProps): ReactElement {
+  const { liveScene, isAligning, alignmentMethod, onAlign } = props;
   return (
     <ViewControls
       top={<TopControls {...props} />}
       center={<CenterMessage {...props} />}
-      bottom={!props.isAligning && <BottomControls {...props} />}
+      bottom={
+        !isAligning && (
+          <BottomControls
+            {...props}
+            scene={liveScene}
+            message={<StatusMessage {...props} />}
+            sideControl={
+              liveScene && <AlignButton isAligned={alignmentMethod !== null} onPress={onAlign} />
+            }
+          />
+        )
+      }
+      onFreeAreaLayout={props.onFreeAreaLayout}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,12 +7,15 @@ import { AlignmentMode } from '~/components/alignment/alignment-mode';
 import { useAlignment } from '~/components/alignment/use-alignment';
 import { LiveOverlay } from '~/components/overlay/live-overlay';
 import { TurbineListSheet } from '~/components/overlay/turbine-list-sheet';
+import { useFreeArea } from '~/components/overlay/use-free-area';
 import { useScene } from '~/components/overlay/use-scene';
+import { useTurbineList } from '~/components/overlay/use-turbine-list';
 import { SnapshotComposition } from '~/components/snapshot/snapshot-composition';
 import { useLayoutSize } from '~/components/ui/use-layout-size';
 import { getInterruption } from '~/lib/ar/interruption';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import { createViewport } from '~/lib/projection/viewport';
+import type { Scene } from '~/lib/scene/scene';
 import { useSetting } from '~/lib/settings/use-setting';
 import { useServices } from '~/services/services';
 
@@ -33,8 +36,8 @@ export function CameraSession(props: CameraSessionProps): ReactElement {
     () => createViewport(width, height, tanHalfSensorFov),
     [width, height, tanHalfSensorFov],
   );
-  const [openList, setOpenList] = useState<{ turbineId?: string } | null>(null);
-  const openDetails = useCallback((turbineId: string) => setOpenList({ turbineId }), []);
+  const { freeArea, onFreeAreaLayout } = useFreeArea(viewport);
+  const turbineList = useTurbineList();
 
   const sensorStore = useSensorStore();
   const { alignmentMethod, getCorrection } = useAlignment(alignmentStore, sensorStore);
@@ -46,12 +49,11 @@ export function CameraSession(props: CameraSessionProps): ReactElement {
   const scene = useScene({ project, alternative, observer, includeNearbyProjects });
   const liveScene = interruption ? null : scene;
 
-  function saveSnapshot(): void {
-    if (!liveScene) return;
+  function saveSnapshot(snapshotScene: Scene): void {
     const view = {
-      scene: liveScene,
+      scene: snapshotScene,
       viewport,
-      alternativeName: project.source === 'public' ? t('common.asPlanned') : alternative.name,
+      alternativeName: alternative.name,
       camera: cameraRef.current,
       sensorState: sensorStore.getState(),
       correction: getCorrection(),
@@ -72,8 +74,9 @@ export function CameraSession(props: CameraSessionProps): ReactElement {
           viewport={viewport}
           orientation={orientation}
           isDimmed={isAligning}
-          isCovered={openList !== null}
-          onOpenDetails={openDetails}
+          freeArea={freeArea}
+          isCovered={turbineList.isOpen}
+          onOpenDetails={turbineList.openDetails}
         />
       )}
       {liveScene && isAligning && (
@@ -97,17 +100,11 @@ export function CameraSession(props: CameraSessionProps): ReactElement {
         alignmentMethod={alignmentMethod}
         isAligning={isAligning}
         onAlign={() => setIsAligning(true)}
-        onOpenList={() => setOpenList({})}
+        onOpenList={turbineList.openList}
         onShutterPress={saveSnapshot}
+        onFreeAreaLayout={onFreeAreaLayout}
       />
-      {scene && (
-        <TurbineListSheet
-          scene={scene}
-          isOpen={openList !== null}
-          initialTurbineId={openList?.turbineId}
-          onClose={() => setOpenList(null)}
-        />
-      )}
+      {scene && <TurbineListSheet scene={scene} state={turbineList} />}
     </View>
   );
 }

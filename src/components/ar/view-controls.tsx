@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface ViewControlsProps {
@@ -7,10 +7,17 @@ interface ViewControlsProps {
   /** A message that the user must deal with, centred in the free space. */
   center?: ReactNode;
   bottom: ReactNode;
+  /** Reports the layout of the space between `top` and `bottom`. */
+  onFreeAreaLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** Stacks controls along the safe edges of a landscape. Touches between them reach the view. */
-export function ViewControls({ top, center, bottom }: ViewControlsProps): ReactElement {
+export function ViewControls({
+  top,
+  center,
+  bottom,
+  onFreeAreaLayout,
+}: ViewControlsProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -21,32 +28,11 @@ export function ViewControls({ top, center, bottom }: ViewControlsProps): ReactE
       <View pointerEvents="box-none" className="gap-2">
         {top}
       </View>
-      <View pointerEvents="box-none" className="flex-1 justify-center">
+      <View pointerEvents="box-none" className="flex-1 justify-center" onLayout={onFreeAreaLayout}>
         {center}
       </View>
       <View pointerEvents="box-none" className="gap-2">
         {bottom}
-      </View>
-    </View>
-  );
-}
-
-interface ShutterRowProps {
-  left?: ReactNode;
-  /** The shutter, which stays centred whatever is beside it. */
-  children: ReactNode;
-  right?: ReactNode;
-}
-
-export function ShutterRow({ left, children, right }: ShutterRowProps): ReactElement {
-  return (
-    <View pointerEvents="box-none" className="min-h-[104px] flex-row items-center gap-2">
-      <View pointerEvents="box-none" className="flex-1 items-start">
-        {left}
-      </View>
-      {children}
-      <View pointerEvents="box-none" className="flex-1 items-end">
-        {right}
       </View>
     </View>
   );

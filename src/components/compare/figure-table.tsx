@@ -12,7 +12,7 @@ import { type Alternative, getMaxTipHeightM } from '~/lib/projects/project';
 import type { Scene } from '~/lib/scene/scene';
 
 const FIGURE_NAMES = ['turbineCount', 'maxTipHeight', 'nearestTurbine', 'visibleCount'] as const;
-const VISIBILITY_STATUSES = ['full', 'partial', 'bladesOnly', 'hidden', 'outOfRange'] as const;
+const VISIBILITY_STATUSES = ['full', 'partial', 'bladesOnly', 'occluded', 'outOfRange'] as const;
 
 interface FigureTableProps {
   alternatives: Pair<Alternative>;

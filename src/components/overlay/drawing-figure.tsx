@@ -34,7 +34,7 @@ export function DrawingFigure({ drawing }: { drawing: Drawing }): ReactElement {
           d={drawing.markerPath}
           fill={ROLE_COLORS.built}
           stroke={TURBINE_COLORS.outline}
-          strokeWidth={0.8}
+          strokeWidth={0.6}
         />
       )}
       {drawing.groups.map(({ turbineIds, role, opacity, parts }) => (

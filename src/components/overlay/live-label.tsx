@@ -9,7 +9,7 @@ import Animated, {
 
 import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
 import type { PlacedLabel } from '~/lib/overlay/label-layout';
-import { getLabelTransform } from '~/lib/overlay/label-pose';
+import { type FreeArea, getLabelStyle } from '~/lib/overlay/label-pose';
 import type { CameraMatrix } from '~/lib/projection/camera';
 import type { Viewport } from '~/lib/projection/viewport';
 
@@ -22,6 +22,7 @@ interface LiveLabelProps {
   camera: DerivedValue<CameraMatrix>;
   orientation: SharedValue<CameraOrientation>;
   viewport: Viewport;
+  freeArea: FreeArea;
   isSelected: boolean;
   onPress: (turbineId: string) => void;
 }
@@ -32,21 +33,24 @@ export const LiveLabel = memo(function LiveLabel({
   camera,
   orientation,
   viewport,
+  freeArea,
   isSelected,
   onPress,
 }: LiveLabelProps): ReactElement {
   // The worklet captures these, and not the label, whose turbine refers to a whole project.
   const { direction, widthPx, heightPx } = label;
-  const transform = useDerivedValue(() =>
-    getLabelTransform(direction, widthPx / 2, camera.get(), orientation.get().rollDeg, viewport),
+  const onScreenStyle = useDerivedValue(() =>
+    getLabelStyle(
+      { direction, widthPx, heightPx },
+      camera.get(),
+      orientation.get().rollDeg,
+      viewport,
+      freeArea,
+    ),
   );
-  const animatedStyle = useAnimatedStyle(() => {
-    const onScreenTransform = transform.get();
-    return {
-      opacity: onScreenTransform ? 1 : 0,
-      transform: onScreenTransform ?? [{ translateX: -widthPx }],
-    };
-  });
+  const animatedStyle = useAnimatedStyle(
+    () => onScreenStyle.get() ?? { opacity: 0, transform: [{ translateX: -widthPx }] },
+  );
   return (
     <Animated.View
       aria-hidden

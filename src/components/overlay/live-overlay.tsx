@@ -5,6 +5,7 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import type { CameraOrientation } from '~/lib/orientation/camera-orientation';
 import { findTappedTurbine } from '~/lib/overlay/find-tapped-turbine';
+import type { FreeArea } from '~/lib/overlay/label-pose';
 import { createMountFilter, listDrawnTurbines, planOverlay } from '~/lib/overlay/overlay-plan';
 import { summarizeView } from '~/lib/overlay/view-summary';
 import { createCameraMatrix } from '~/lib/projection/camera';
@@ -29,6 +30,8 @@ interface LiveOverlayProps {
   /** A new object redraws every tile, so memoize it. */
   viewport: Viewport;
   orientation: SharedValue<CameraOrientation>;
+  /** Labels and edge arrows keep out of the controls around this area. */
+  freeArea: FreeArea;
   /** Silences screen reader announcements, for while a sheet lies over the overlay. */
   isCovered?: boolean;
   /** Shows faint turbines only, as during alignment. */
@@ -42,6 +45,7 @@ export const LiveOverlay = memo(function LiveOverlay({
   scene,
   viewport,
   orientation,
+  freeArea,
   isCovered = false,
   isDimmed = false,
   onOpenDetails,
@@ -50,7 +54,7 @@ export const LiveOverlay = memo(function LiveOverlay({
   const [selectedTurbineId, setSelectedTurbineId] = useState<string | null>(null);
   const turbines = useMemo(() => listDrawnTurbines(scene), [scene]);
   const layers = useMemo(() => planOverlay(turbines, viewport), [turbines, viewport]);
-  const labels = useLabels(turbines, viewport, selectedTurbineId);
+  const labels = useLabels(turbines, viewport, freeArea.topPx, selectedTurbineId);
 
   const camera = useDerivedValue(() => createCameraMatrix(orientation.get()));
   const clockMs = useRotorClock(layers.some(({ rotorTiles }) => rotorTiles.length > 0));
@@ -116,7 +120,7 @@ export const LiveOverlay = memo(function LiveOverlay({
               <ViewDescription
                 summary={summary}
                 nearbyCount={
-                  nearbyInView.filter(({ visibility }) => visibility !== 'hidden').length
+                  nearbyInView.filter(({ visibility }) => visibility !== 'occluded').length
                 }
                 isAnnounced={!isCovered}
               />
@@ -131,6 +135,7 @@ export const LiveOverlay = memo(function LiveOverlay({
                 camera={camera}
                 orientation={orientation}
                 viewport={viewport}
+                freeArea={freeArea}
                 isSelected={label.sceneTurbine.turbine.id === selectedTurbineId}
                 onPress={handleLabelPress}
               />
@@ -138,6 +143,7 @@ export const LiveOverlay = memo(function LiveOverlay({
           <OffScreenArrows
             counts={summary.offScreenCounts}
             viewport={viewport}
+            freeArea={freeArea}
             rollDeg={sampledOrientation.rollDeg}
           />
         </>

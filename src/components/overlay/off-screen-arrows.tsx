@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Typography } from '~/components/ui/typography';
+import type { FreeArea } from '~/lib/overlay/label-pose';
 import { EDGE_SIDES, type EdgeSide } from '~/lib/overlay/view-summary';
 import type { Viewport } from '~/lib/projection/viewport';
 
@@ -14,34 +15,35 @@ import { OVERLAY_PALETTE, PANEL_COLOR } from './overlay-colors';
 
 const ICONS = { left: ChevronLeft, right: ChevronRight, up: ChevronUp, down: ChevronDown };
 
-/** The arrows keep clear of the controls at the top and at the bottom of the screen. */
-const TOP_CONTROLS_HEIGHT_PX = 240;
-const BOTTOM_CONTROLS_HEIGHT_PX = 290;
-
-/** Two arrows fit end to end in this length. */
-const MIN_FREE_HEIGHT_PX = 216;
+const MARGIN_PX = 8;
 
 /** The side arrows sit low, where they cover the fewest turbines. */
 const SIDE_STYLES: Record<EdgeSide, ViewStyle> = {
   left: { left: 0, bottom: 0 },
   right: { right: 0, bottom: 0, flexDirection: 'row-reverse' },
-  up: { top: 32, alignSelf: 'center' },
+  up: { top: 0, alignSelf: 'center' },
   down: { bottom: 44, alignSelf: 'center' },
 };
 
 interface OffScreenArrowsProps {
   counts: Record<EdgeSide, number>;
   viewport: Viewport;
+  freeArea: FreeArea;
   rollDeg: number;
 }
 
 /** One arrow for each side that has turbines beyond it, turned to the nearest quarter of the roll. */
-export function OffScreenArrows({ counts, viewport, rollDeg }: OffScreenArrowsProps): ReactElement {
+export function OffScreenArrows({
+  counts,
+  viewport,
+  freeArea,
+  rollDeg,
+}: OffScreenArrowsProps): ReactElement {
   const { t } = useTranslation();
   const quarterTurnCount = Math.round(rollDeg / 90);
-  const freeWidth = viewport.width - 20;
-  const freeBottom = viewport.height - BOTTOM_CONTROLS_HEIGHT_PX;
-  const freeHeight = Math.max(MIN_FREE_HEIGHT_PX, freeBottom - TOP_CONTROLS_HEIGHT_PX);
+  const freeWidth = viewport.width - 2 * MARGIN_PX;
+  const freeBottom = freeArea.bottomPx - MARGIN_PX;
+  const freeHeight = freeBottom - freeArea.topPx - MARGIN_PX;
   const [width, height] =
     quarterTurnCount % 2 === 0 ? [freeWidth, freeHeight] : [freeHeight, freeWidth];
   const frame = {

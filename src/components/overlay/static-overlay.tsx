@@ -30,7 +30,7 @@ interface StaticLabelsProps {
 }
 
 function StaticLabels({ turbines, viewport, camera, rollDeg }: StaticLabelsProps): ReactElement[] {
-  return useLabels(turbines, viewport).flatMap((label) => {
+  return useLabels(turbines, viewport, 0).flatMap((label) => {
     // A still picture has no use for a label that its edge cuts.
     const center = getLabelCenter(label.direction, -label.widthPx / 2, camera, viewport);
     if (!center) return [];

@@ -4,10 +4,11 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import type { PlacedLabel } from '~/lib/overlay/label-layout';
-import { MAX_FONT_SCALE } from '~/theme/fonts';
 
 import { OVERLAY_PALETTE, PANEL_COLOR, ROLE_COLORS } from './overlay-colors';
+import { useLabelFontScale } from './use-labels';
 
+const FONT_SIZE_PX = 12;
 const STEM_GAP_PX = 3;
 
 interface TurbineLabelProps {
@@ -18,6 +19,8 @@ interface TurbineLabelProps {
 /** A turbine's distance and tip height, in a box of the laid-out size with a stem below it. */
 export function TurbineLabel({ label, isSelected = false }: TurbineLabelProps): ReactElement {
   const { formatDistance, formatHeight } = useFormatter();
+  // The text has the scale that its box was laid out for.
+  const fontSize = FONT_SIZE_PX * useLabelFontScale();
   const { sceneTurbine, widthPx, heightPx, stemLengthPx } = label;
   const { turbine, role, visibility, distanceM, tipHeightM } = sceneTurbine;
   const roleColor = role === 'viewed' ? null : ROLE_COLORS[role];
@@ -27,8 +30,8 @@ export function TurbineLabel({ label, isSelected = false }: TurbineLabelProps): 
       testID={`turbine-label-${turbine.id}`}
       style={[styles.box, { width: widthPx, height: heightPx, borderColor }]}
     >
-      {visibility === 'hidden' && <EyeOff size={12} color={OVERLAY_PALETTE['text-secondary']} />}
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} style={styles.text}>
+      {visibility === 'occluded' && <EyeOff size={12} color={OVERLAY_PALETTE['text-secondary']} />}
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, { fontSize }]}>
         <Text style={[styles.distance, roleColor !== null && { color: roleColor }]}>
           {formatDistance(distanceM)}
         </Text>
@@ -58,7 +61,6 @@ const styles = StyleSheet.create({
   },
   text: {
     fontFamily: 'ChakraPetch_600SemiBold',
-    fontSize: 12,
     color: OVERLAY_PALETTE['text-secondary'],
   },
   distance: { fontFamily: 'ChakraPetch_700Bold', color: OVERLAY_PALETTE['text-primary'] },

@@ -14,13 +14,11 @@ import { useSetting, useUpdateSettings } from '~/lib/settings/use-setting';
 
 import { TurbineDetails } from './turbine-details';
 import { TurbineRows } from './turbine-rows';
+import type { TurbineListState } from './use-turbine-list';
 
 interface TurbineListSheetProps {
   scene: Scene;
-  isOpen: boolean;
-  onClose: () => void;
-  /** Opens on this turbine's details, and not on the list. */
-  initialTurbineId?: string | null;
+  state: TurbineListState;
 }
 
 function SceneSwitches(): ReactElement {
@@ -48,8 +46,7 @@ function SceneSwitches(): ReactElement {
 
 function OpenTurbineListSheet({
   scene,
-  onClose,
-  initialTurbineId,
+  state: { initialTurbineId, closeList },
 }: TurbineListSheetProps): ReactElement {
   const { t } = useTranslation();
   const [turbineId, setTurbineId] = useState(initialTurbineId);
@@ -70,7 +67,7 @@ function OpenTurbineListSheet({
     <Sheet
       key="details"
       isOpen
-      onClose={onClose}
+      onClose={closeList}
       overline={selected.project.name}
       title={t('overlay.turbineName', { number: selected.number })}
     >
@@ -79,14 +76,14 @@ function OpenTurbineListSheet({
       <TextButton
         icon={ChevronLeft}
         label={t('overlay.details.allTurbines')}
-        onPress={() => setTurbineId(null)}
+        onPress={() => setTurbineId(undefined)}
       />
     </Sheet>
   ) : (
     <Sheet
       key="list"
       isOpen
-      onClose={onClose}
+      onClose={closeList}
       overline={scene.project.name}
       title={t('overlay.list.title')}
       testID="turbine-list"
@@ -120,5 +117,5 @@ function OpenTurbineListSheet({
 
 /** Every turbine of the scene with its details, and the switches for what is drawn. */
 export function TurbineListSheet(props: TurbineListSheetProps): ReactElement | null {
-  return props.isOpen ? <OpenTurbineListSheet {...props} /> : null;
+  return props.state.isOpen ? <OpenTurbineListSheet {...props} /> : null;
 }

@@ -15,24 +15,30 @@ const HORIZONTAL_PADDING_PX = 12;
 const VERTICAL_PADDING_PX = 8;
 const ICON_WIDTH_PX = 16;
 
+export function useLabelFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
 export function useLabels(
   turbines: readonly SceneTurbine[],
   viewport: Viewport,
+  topInsetPx: number,
   selectedTurbineId?: string | null,
 ): PlacedLabel[] {
   const { formatDistance, formatHeight } = useFormatter();
   const showsOutlines = useSetting((settings) => settings.showsOccludedOutlines);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useLabelFontScale();
   return useMemo(
     () =>
       layOutLabels(turbines, {
         viewport,
+        topInsetPx,
         showsOutlines,
         selectedTurbineId,
         heightPx: Math.ceil(LINE_HEIGHT_PX * fontScale) + VERTICAL_PADDING_PX,
         getWidthPx({ distanceM, tipHeightM, visibility }) {
           const text = `${formatDistance(distanceM)} · ${formatHeight(Math.round(tipHeightM))}`;
-          const iconWidthPx = visibility === 'hidden' ? ICON_WIDTH_PX : 0;
+          const iconWidthPx = visibility === 'occluded' ? ICON_WIDTH_PX : 0;
           return (
             Math.ceil(text.length * CHARACTER_WIDTH_PX * fontScale) +
             HORIZONTAL_PADDING_PX +
@@ -40,6 +46,15 @@ export function useLabels(
           );
         },
       }),
-    [turbines, viewport, showsOutlines, selectedTurbineId, fontScale, formatDistance, formatHeight],
+    [
+      turbines,
+      viewport,
+      topInsetPx,
+      showsOutlines,
+      selectedTurbineId,
+      fontScale,
+      formatDistance,
+      formatHeight,
+    ],
   );
 }

@@ -23,9 +23,9 @@ function describeView(
   formatter: Formatter,
 ): string {
   const visibleTurbines = summary.onScreenTurbines.filter(
-    ({ visibility }) => visibility !== 'hidden',
+    ({ visibility }) => visibility !== 'occluded',
   );
-  const hiddenCount = summary.onScreenTurbines.length - visibleTurbines.length;
+  const occludedCount = summary.onScreenTurbines.length - visibleTurbines.length;
   const [nearest] = visibleTurbines;
   const sentences: string[] = [
     nearest
@@ -36,7 +36,8 @@ function describeView(
         })
       : t('overlay.description.noneInView'),
   ];
-  if (hiddenCount > 0) sentences.push(t('overlay.description.hidden', { count: hiddenCount }));
+  if (occludedCount > 0)
+    sentences.push(t('overlay.description.occluded', { count: occludedCount }));
   if (nearbyCount > 0) sentences.push(t('overlay.description.nearby', { count: nearbyCount }));
   for (const side of EDGE_SIDES) {
     const count = summary.offScreenCounts[side];

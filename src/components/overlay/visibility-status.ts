@@ -8,7 +8,7 @@ export const VISIBILITY_COLORS: Record<VisibilityStatus, ColorToken> = {
   full: 'primary',
   partial: 'primary',
   bladesOnly: 'warning',
-  hidden: 'text-muted',
+  occluded: 'text-muted',
   outOfRange: 'text-muted',
 };
 

@@ -81,7 +81,7 @@ export function SnapshotComposition({
         <StaticOverlay scene={scene} viewport={frame.viewport} orientation={frame.orientation} />
         <SnapshotStamp
           stamp={createStamp({ ...content, showsOutlines }, frame, t, formatter)}
-          widthPx={frame.viewport.width}
+          viewport={frame.viewport}
         />
       </View>
     </View>

@@ -24,8 +24,8 @@ export function ShapeFigure({
         d={paths.body}
         fill="none"
         stroke={colors.outline}
-        strokeOpacity={0.42 * opacity}
-        strokeWidth={1.1}
+        strokeOpacity={0.62 * opacity}
+        strokeWidth={1.2}
         strokeLinejoin="round"
       />
       <Path

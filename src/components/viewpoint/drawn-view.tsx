@@ -1,20 +1,18 @@
 import Mountain from 'lucide-react-native/icons/mountain';
-import { type ReactElement, useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { AlternativeSwitcher } from '~/components/ar/alternative-switcher';
-import { SceneNotices } from '~/components/ar/scene-notices';
-import { ShutterButton } from '~/components/ar/shutter-button';
-import { ShutterRow, ViewControls } from '~/components/ar/view-controls';
+import { BottomControls } from '~/components/ar/bottom-controls';
+import { ViewControls } from '~/components/ar/view-controls';
 import { ViewTitleBar } from '~/components/ar/view-title-bar';
 import { LiveOverlay } from '~/components/overlay/live-overlay';
-import { MiniMap } from '~/components/overlay/mini-map';
 import { TurbineListSheet } from '~/components/overlay/turbine-list-sheet';
+import { useFreeArea } from '~/components/overlay/use-free-area';
+import { useTurbineList } from '~/components/overlay/use-turbine-list';
 import { SnapshotComposition } from '~/components/snapshot/snapshot-composition';
-import { SnapshotMessage } from '~/components/snapshot/snapshot-message';
 import { useSnapshot } from '~/components/snapshot/use-snapshot';
 import { DrawnLandscape } from '~/components/terrain/drawn-landscape';
 import { StaticLandscape } from '~/components/terrain/static-landscape';
@@ -60,19 +58,16 @@ export function DrawnView({
     useLookAround(getInitialOrientation(choice.position, alternative.turbines), width, height);
   const { savedViewpoint } = useViewpointLabel(choice);
   const snapshot = useSnapshot();
-  const [openList, setOpenList] = useState<{ turbineId?: string } | null>(null);
-  const openDetails = useCallback((turbineId: string) => setOpenList({ turbineId }), []);
-  const hasTurbines = scene !== null && scene.turbines.length > 0;
+  const { freeArea, onFreeAreaLayout } = useFreeArea(viewport);
+  const turbineList = useTurbineList();
 
   function saveSnapshot(snapshotScene: Scene): void {
-    const name = project.source === 'public' ? t('common.asPlanned') : alternative.name;
     void snapshot.saveSnapshot(() => ({
       scene: snapshotScene,
       viewport,
       orientation: orientation.get(),
-      alternativeName: savedViewpoint
-        ? t('viewpoint.view.stampSubtitle', { alternative: name, viewpoint: savedViewpoint.name })
-        : name,
+      alternativeName: alternative.name,
+      viewpointName: savedViewpoint?.name,
       timestampMs: Date.now(),
       conditions: null,
       background: {
@@ -97,8 +92,9 @@ export function DrawnView({
                 scene={scene}
                 viewport={viewport}
                 orientation={orientation}
-                isCovered={openList !== null}
-                onOpenDetails={openDetails}
+                freeArea={freeArea}
+                isCovered={turbineList.isOpen}
+                onOpenDetails={turbineList.openDetails}
               />
             </Animated.View>
           </View>
@@ -113,45 +109,29 @@ export function DrawnView({
               title={project.name}
               status={t('viewpoint.view.badge')}
               statusIcon={Mountain}
-              onOpenList={scene ? () => setOpenList({}) : undefined}
+              onOpenList={scene ? turbineList.openList : undefined}
             />
-            <SnapshotMessage snapshot={snapshot} />
           </>
         }
         center={<DrawnViewMessage scene={scene} onOpenChooser={onOpenChooser} />}
         bottom={
-          <>
-            {hasTurbines && !hasUsedGesture && height >= MIN_HEIGHT_FOR_HINT_PX && <GestureHint />}
-            {hasTurbines && <SceneNotices scene={scene} />}
-            <ViewpointBar choice={choice} onOpenChooser={onOpenChooser} />
-            <AlternativeSwitcher
-              alternatives={project.alternatives}
-              selectedId={alternative.id}
-              onSelect={onSelectAlternative}
-            />
-            <ShutterRow
-              left={
-                scene && <MiniMap scene={scene} viewport={viewport} orientation={orientation} />
-              }
-              right={<ZoomControl zoom={zoom} onChange={setZoom} />}
-            >
-              <ShutterButton
-                isDisabled={!scene}
-                isBusy={snapshot.status === 'saving'}
-                onPress={() => scene && saveSnapshot(scene)}
-              />
-            </ShutterRow>
-          </>
+          <BottomControls
+            project={project}
+            alternative={alternative}
+            scene={scene}
+            viewport={viewport}
+            orientation={orientation}
+            snapshot={snapshot}
+            message={!hasUsedGesture && height >= MIN_HEIGHT_FOR_HINT_PX && <GestureHint />}
+            extraRow={<ViewpointBar choice={choice} onOpenChooser={onOpenChooser} />}
+            sideControl={<ZoomControl zoom={zoom} onChange={setZoom} />}
+            onSelectAlternative={onSelectAlternative}
+            onShutterPress={saveSnapshot}
+          />
         }
+        onFreeAreaLayout={onFreeAreaLayout}
       />
-      {scene && (
-        <TurbineListSheet
-          scene={scene}
-          isOpen={openList !== null}
-          initialTurbineId={openList?.turbineId}
-          onClose={() => setOpenList(null)}
-        />
-      )}
+      {scene && <TurbineListSheet scene={scene} state={turbineList} />}
     </View>
   );
 }

@@ -51,7 +51,7 @@ test('skips an outermost turbine with another farm close beside it', () => {
 
 test('a hidden turbine does not count as the outermost', () => {
   const turbines = [
-    createTurbine('hidden', 10, { visibility: 'hidden' }),
+    createTurbine('occluded', 10, { visibility: 'occluded' }),
     createTurbine('seen', 15),
   ];
   expect(listSides(turbines)).toEqual({ seen: 'only' });

@@ -72,7 +72,7 @@ export function listTurbineLandmarks(
   const turbinesInSight = turbines.filter(
     ({ role, visibility, distanceM, turbine }) =>
       role === 'built' &&
-      visibility !== 'hidden' &&
+      visibility !== 'occluded' &&
       distanceM <= turbine.rotorDiameterM * MAX_DISTANCE_IN_ROTOR_DIAMETERS,
   );
   return turbinesInSight

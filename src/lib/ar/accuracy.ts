@@ -10,7 +10,7 @@ const MAX_USABLE_ACCURACY_M = 200;
 const BEST_COMPASS_LEVEL = 3;
 
 export type PositionGrade = 'good' | 'poor' | 'tooUncertain';
-export type AlignmentMethod = 'landmark' | 'sun' | 'skyline';
+export type AlignmentMethod = 'landmark' | 'sun' | 'horizon';
 type PositionFields = Pick<SensorState, 'accuracyM' | 'positionStatus'>;
 type CompassFields = Pick<SensorState, 'compassLevel' | 'headingAccuracyDeg'>;
 

@@ -26,22 +26,22 @@ function listNearbyNotes(
   return hasAssumedSize ? [namesNote, translate('ar.notes.nearbyAssumed')] : [namesNote];
 }
 
-/** Lists what a view of `scene` assumes or leaves out, for the screen and for the stamp. */
+/** Lists what a view of `scene` assumes or leaves out, most important first. */
 export function listSceneNotes(
   scene: Scene,
   nearby: NearbyProjects,
   translate: TFunction,
 ): string[] {
-  const hiddenCount = scene.turbines.length - scene.visibleCount;
+  const occludedCount = scene.turbines.length - scene.visibleCount;
   const outOfRangeCount = scene.outOfRangeTurbines.length;
   const turbines = translate('common.turbineCount', {
     count: scene.turbines.length + outOfRangeCount,
   });
   const notes: (string | false)[] = [
     ...scene.caveats.map((caveat) => translate(`common.caveats.${caveat}`)),
-    hiddenCount > 0 && translate('ar.notes.hidden', { hiddenCount, turbines }),
-    outOfRangeCount > 0 && translate('ar.notes.outOfRange', { count: outOfRangeCount }),
     scene.terrainQuality === 'none' && translate('ar.notes.noTerrain'),
+    occludedCount > 0 && translate('ar.notes.occluded', { occludedCount, turbines }),
+    outOfRangeCount > 0 && translate('ar.notes.outOfRange', { count: outOfRangeCount }),
     scene.terrainQuality === 'approximate' && translate('ar.notes.approximateTerrain'),
     scene.hasTerrainGaps && translate('terrain.gaps'),
     translate('ar.notes.obstacles'),

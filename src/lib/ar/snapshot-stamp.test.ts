@@ -87,7 +87,7 @@ test('explains the outline of what the terrain hides', () => {
 
 test('explains the markers of built turbines', () => {
   const scene = addNearbyTurbines(SCENE, [{ ...createNearbyTurbine('Old', 5), role: 'built' }]);
-  expect(stampScene(scene).notes).toContain('Violet marker: already built');
+  expect(stampScene(scene).notes).toContain('Violet arrow: turbine already built');
 });
 
 test('names the alignment method in place of an accuracy', () => {

@@ -21,6 +21,8 @@ export interface CameraConditions {
 export interface StampInput {
   scene: Scene;
   alternativeName: string;
+  /** The name of the saved viewpoint that a drawn view is from. */
+  viewpointName?: string;
   timestampMs: number;
   /** Null for a drawn view. */
   conditions: CameraConditions | null;
@@ -62,7 +64,7 @@ function listLegend(
   const hasOutlines =
     showsOutlines && drawnTurbines.some(({ occludedHeightM }) => occludedHeightM > 0);
   const hasMarkers = listTurbinesInFrame(scene.builtTurbines, frame).some(
-    ({ visibility }) => visibility !== 'hidden',
+    ({ visibility }) => visibility !== 'occluded',
   );
   return [
     ...(hasOutlines ? [translate('snapshot.stamp.outlines')] : []),
@@ -74,6 +76,7 @@ export function createStamp(
   {
     scene,
     alternativeName,
+    viewpointName,
     timestampMs,
     conditions,
     showsOutlines,
@@ -116,8 +119,14 @@ export function createStamp(
     ? [translate('ar.warnings.tooUncertain.title')]
     : [];
 
+  const titleParts = [
+    scene.project.name,
+    scene.project.source === 'public' ? translate('common.asPlanned') : alternativeName,
+    viewpointName && translate('snapshot.stamp.viewpoint', { name: viewpointName }),
+  ];
+
   return {
-    title: `${scene.project.name} · ${alternativeName}`,
+    title: titleParts.filter(Boolean).join(' · '),
     facts: facts.filter((fact) => fact !== null),
     notes: [
       ...warnings,

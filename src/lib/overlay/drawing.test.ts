@@ -54,14 +54,14 @@ test('a turbine behind the camera is not drawn', () => {
   expect(draw([createTestTurbine({ bearingDeg: 180, distanceM: 1000 })]).groups).toEqual([]);
 });
 
-test('a built turbine is a marker at its hub', () => {
+test('a built turbine is a marker just above its tip', () => {
   const turbine = { ...createTestTurbine({ bearingDeg: 5, distanceM: 4000 }), role: 'built' };
   const { groups, bounds } = draw([turbine]);
-  const hub = projectDirection(turbine.hubDirection, LEVEL_CAMERA, PHONE_VIEWPORT);
+  const tip = projectDirection(turbine.tipDirection, LEVEL_CAMERA, PHONE_VIEWPORT);
   expect(groups).toEqual([]);
-  expect([(bounds.left + bounds.right) / 2, (bounds.top + bounds.bottom) / 2]).toEqual([
-    expect.closeTo(hub.x),
-    expect.closeTo(hub.y),
+  expect([(bounds.left + bounds.right) / 2, bounds.bottom]).toEqual([
+    expect.closeTo(tip.x),
+    expect.closeTo(tip.y - 3),
   ]);
 });
 

@@ -42,14 +42,15 @@ export interface Drawing {
   groups: DrawnGroup[];
   /** The parts that terrain hides. */
   outlinePath: string;
-  /** The hubs of built turbines. */
+  /** An arrowhead above each built turbine. */
   markerPath: string;
   /** Contains every path. It is inverted when nothing is drawn. */
   bounds: PixelBounds;
 }
 
 const MIN_DETAILED_TOWER_WIDTH_PX = 1.5;
-const MARKER_RADIUS_PX = 4;
+const MARKER_SIZE_PX = 6;
+const MARKER_GAP_PX = 3;
 
 /** Paths end this far outside the viewport, so that the stroke along the clipped edge is unseen. */
 export const CLIP_MARGIN_PX = 6;
@@ -109,15 +110,17 @@ export function drawTurbines(
     );
   }
 
-  function drawMarker({ hubDirection, visibility }: SceneTurbine): void {
-    const hub = projectDirection(hubDirection, camera, viewport);
-    if (!isWithinMargin(hub) || (visibility === 'hidden' && !showsOutlines)) return;
-    const radiusPx = visibility === 'hidden' ? MARKER_RADIUS_PX / 2 : MARKER_RADIUS_PX;
-    drawing[visibility === 'hidden' ? 'outlinePath' : 'markerPath'] += tracePolygon([
-      { x: hub.x, y: hub.y - radiusPx },
-      { x: hub.x + radiusPx, y: hub.y },
-      { x: hub.x, y: hub.y + radiusPx },
-      { x: hub.x - radiusPx, y: hub.y },
+  /** The marker points down at the tip, so that it leaves the real turbine uncovered. */
+  function drawMarker({ tipDirection, visibility }: SceneTurbine): void {
+    const tip = projectDirection(tipDirection, camera, viewport);
+    const isOccluded = visibility === 'occluded';
+    if (!isWithinMargin(tip) || (isOccluded && !showsOutlines)) return;
+    const sizePx = isOccluded ? MARKER_SIZE_PX / 2 : MARKER_SIZE_PX;
+    const apexY = tip.y - MARKER_GAP_PX;
+    drawing[isOccluded ? 'outlinePath' : 'markerPath'] += tracePolygon([
+      { x: tip.x, y: apexY },
+      { x: tip.x - sizePx / 2, y: apexY - sizePx },
+      { x: tip.x + sizePx / 2, y: apexY - sizePx },
     ]);
   }
 

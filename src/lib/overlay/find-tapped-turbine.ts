@@ -5,7 +5,7 @@ import type { SceneTurbine } from '~/lib/scene/scene';
 
 const TOUCH_RADIUS_PX = 22;
 
-/** Returns the turbine whose tower or hub is nearest to a tap on or beside it, else null. */
+/** Returns the turbine whose tower or marker is nearest to a tap on or beside it, else null. */
 export function findTappedTurbine(
   turbines: readonly SceneTurbine[],
   point: ScreenPoint,
@@ -16,7 +16,8 @@ export function findTappedTurbine(
   let tappedTurbine: SceneTurbine | null = null;
   let smallestGapPx = Infinity;
   for (const sceneTurbine of turbines) {
-    const { sinBearing, cosBearing, distanceM, baseHeightM, turbine, role } = sceneTurbine;
+    const { sinBearing, cosBearing, distanceM, baseHeightM, tipHeightM, turbine, role } =
+      sceneTurbine;
     // The ray meets the turbine's vertical plane at `rayLengthM`.
     const rayLengthM = distanceM / (ray.east * sinBearing + ray.north * cosBearing);
     if (!(rayLengthM > 0)) continue;
@@ -26,7 +27,8 @@ export function findTappedTurbine(
 
     const hubGapM = Math.hypot(rightM, heightM - turbine.hubHeightM);
     const towerGapM = Math.hypot(rightM, Math.max(0, -heightM, heightM - turbine.hubHeightM));
-    const gapPx = (role === 'built' ? hubGapM : towerGapM) * pixelsPerMeter;
+    const markerGapM = Math.hypot(rightM, heightM - tipHeightM);
+    const gapPx = (role === 'built' ? markerGapM : towerGapM) * pixelsPerMeter;
     const isOnRotor = role !== 'built' && hubGapM <= turbine.rotorDiameterM / 2;
     if ((gapPx <= TOUCH_RADIUS_PX || isOnRotor) && gapPx < smallestGapPx) {
       tappedTurbine = sceneTurbine;

@@ -10,7 +10,7 @@ import {
 } from '../../../test/support/overlay-arbitraries';
 import { createCrowd, createTestScene } from '../../../test/support/scenes';
 import { layOutLabels, MAX_LABELS_IN_VIEW } from './label-layout';
-import { getLabelCenter } from './label-pose';
+import { getLabelCenter, getLabelStyle } from './label-pose';
 
 const SEEDED = { seed: 2027, numRuns: 1500 };
 const WIDTH_PX = 98;
@@ -19,6 +19,7 @@ const HEIGHT_PX = 24;
 function layOut(turbines, options = {}) {
   return layOutLabels(turbines, {
     viewport: PHONE_VIEWPORT,
+    topInsetPx: 0,
     heightPx: HEIGHT_PX,
     getWidthPx: () => WIDTH_PX,
     showsOutlines: true,
@@ -57,6 +58,24 @@ test('in a crowd the nearest win', () => {
   expect(listNumbers(layOut(QUEUE))).toEqual([1, 2, 3, 4, 5]);
 });
 
+describe('the controls', () => {
+  const TOP_INSET_PX = 275;
+  const getStyle = (label, pitchDeg) => {
+    const camera = createCameraMatrix({ headingDeg: 0, pitchDeg, rollDeg: 0 });
+    return getLabelStyle(label, camera, 0, PHONE_VIEWPORT, { topPx: TOP_INSET_PX, bottomPx: 600 });
+  };
+
+  test('limit the stack of labels in a level view', () => {
+    const labels = layOut(QUEUE, { topInsetPx: TOP_INSET_PX });
+    expect(labels.map((label) => getStyle(label, 0)?.opacity)).toEqual([1, 1, 1]);
+  });
+
+  test.each([-8, 18])('hide a label that a tilt of %d° moves under them', (pitchDeg) => {
+    const [label] = layOut(QUEUE.slice(0, 1), { topInsetPx: TOP_INSET_PX });
+    expect(getStyle(label, pitchDeg)).toBeNull();
+  });
+});
+
 test('a selected turbine in a crowd gets its label', () => {
   expect(listNumbers(layOut(QUEUE, { selectedTurbineId: QUEUE[29].turbine.id }))).toContain(30);
 });
@@ -67,7 +86,9 @@ test('selecting a turbine that has a label moves none', () => {
 
 test('a turbine that is neither drawn nor outlined has no label', () => {
   expect(
-    layOut([{ ...QUEUE[0], visibility: 'hidden', occludedHeightM: 300 }], { showsOutlines: false }),
+    layOut([{ ...QUEUE[0], visibility: 'occluded', occludedHeightM: 300 }], {
+      showsOutlines: false,
+    }),
   ).toEqual([]);
 });
 

@@ -17,6 +17,8 @@ export interface PlacedLabel {
 
 export interface LabelOptions {
   viewport: Viewport;
+  /** The height of the controls along the top of the viewport. */
+  topInsetPx: number;
   heightPx: number;
   getWidthPx: (sceneTurbine: SceneTurbine) => number;
   showsOutlines: boolean;
@@ -114,6 +116,26 @@ function getClearStemLengthPx(
 }
 
 /**
+ * Returns the longest stem that keeps the label below the top inset of a level view. A turbine that
+ * leaves no room there is seen by tilting the camera up, so the inset does not limit its stem.
+ */
+function getMaxStemLengthPx(
+  sceneTurbine: SceneTurbine,
+  { viewport, topInsetPx, heightPx }: LabelOptions,
+): number {
+  // A direction is highest on the screen at its sides.
+  const insetRad = Math.atan2(
+    viewport.height / 2 - topInsetPx - GAP_PX,
+    Math.hypot(viewport.focalLengthPx, viewport.width / 2),
+  );
+  const roomPx = (insetRad - getTipElevationRad(sceneTurbine)) * viewport.focalLengthPx - heightPx;
+  return Math.min(
+    MAX_STEM_LENGTH_PX[sceneTurbine.role],
+    roomPx < MIN_STEM_LENGTH_PX ? Infinity : roomPx,
+  );
+}
+
+/**
  * Gives labels to `turbines`, sorted nearest first, until there is no room: first the open
  * project's visible ones, then its hidden ones, then those of other projects.
  */
@@ -122,31 +144,32 @@ function placeLabels(turbines: readonly SceneTurbine[], options: LabelOptions): 
   const { focalLengthPx } = viewport;
   const fovRad = getDiagonalFovDeg(viewport) * RADIANS_PER_DEGREE;
   const visibleTurbines = turbines.filter(
-    ({ role, visibility }) => role !== 'built' && visibility !== 'hidden',
+    ({ role, visibility }) => role !== 'built' && visibility !== 'occluded',
   );
-  const hiddenTurbines = turbines.filter(
+  const occludedTurbines = turbines.filter(
     ({ role, visibility, occludedHeightM }) =>
-      role === 'viewed' && visibility === 'hidden' && (showsOutlines || occludedHeightM === 0),
+      role === 'viewed' && visibility === 'occluded' && (showsOutlines || occludedHeightM === 0),
   );
   const obstacles = visibleTurbines.slice(0, MAX_OBSTACLE_COUNT);
   const candidates = [
     ...visibleTurbines.filter(({ role }) => role === 'viewed'),
-    ...hiddenTurbines,
+    ...occludedTurbines,
     ...visibleTurbines.filter(({ role }) => role === 'nearby'),
   ];
   const labels: PlacedLabel[] = [];
 
   for (const sceneTurbine of candidates) {
-    const neighbors = labels.filter(
+    const nearbyLabels = labels.filter(
       (label) => getBearingGapRad(label.sceneTurbine, sceneTurbine) < fovRad,
     );
     // One label in each view is reserved for a selected turbine.
-    if (neighbors.length >= MAX_LABELS_IN_VIEW - 1) continue;
+    if (nearbyLabels.length >= MAX_LABELS_IN_VIEW - 1) continue;
     const widthPx = getWidthPx(sceneTurbine);
     let stemLengthPx = getClearStemLengthPx(sceneTurbine, widthPx, obstacles, focalLengthPx);
-    while (stemLengthPx <= MAX_STEM_LENGTH_PX[sceneTurbine.role]) {
+    const maxStemLengthPx = getMaxStemLengthPx(sceneTurbine, options);
+    while (stemLengthPx <= maxStemLengthPx) {
       const label = createLabel(sceneTurbine, widthPx, stemLengthPx, options);
-      const blocker = neighbors.find((neighbor) => isColliding(label, neighbor, focalLengthPx));
+      const blocker = nearbyLabels.find((other) => isColliding(label, other, focalLengthPx));
       if (!blocker) {
         labels.push(label);
         break;

@@ -3,7 +3,17 @@ import { type CameraMatrix, projectDirection, type ScreenPoint } from '~/lib/pro
 import type { Direction } from '~/lib/projection/direction';
 import type { Viewport } from '~/lib/projection/viewport';
 
+import type { PlacedLabel } from './label-layout';
 import { formatAngle, type ViewTransform } from './tile-pose';
+
+/** The y coordinates, in the viewport, between which no control covers the view. */
+export interface FreeArea {
+  topPx: number;
+  bottomPx: number;
+}
+
+/** A label fades out over this distance from the free area's edge. */
+const LABEL_FADE_DISTANCE_PX = 5;
 
 /** Returns the centre of a label, or null when it is over `reachPx` outside the viewport. */
 export function getLabelCenter(
@@ -21,21 +31,32 @@ export function getLabelCenter(
   return isOnScreen ? center : null;
 }
 
-/** Moves a label from the origin to its centre, level with the horizon. Null when off the screen. */
-export function getLabelTransform(
-  direction: Direction,
-  reachPx: number,
+/**
+ * Moves a label from the origin to its centre, level with the horizon. Returns null when it is off
+ * the screen or reaches out of `freeArea`.
+ */
+export function getLabelStyle(
+  { direction, widthPx, heightPx }: Pick<PlacedLabel, 'direction' | 'widthPx' | 'heightPx'>,
   camera: CameraMatrix,
   rollDeg: number,
   viewport: Viewport,
-): ViewTransform | null {
+  freeArea: FreeArea,
+): { opacity: number; transform: ViewTransform } | null {
   'worklet';
-  const center = getLabelCenter(direction, reachPx, camera, viewport);
-  return (
-    center && [
+  const center = getLabelCenter(direction, widthPx / 2, camera, viewport);
+  if (!center) return null;
+  const rollRad = rollDeg * RADIANS_PER_DEGREE;
+  const rotatedHeightPx =
+    Math.abs(Math.cos(rollRad)) * heightPx + Math.abs(Math.sin(rollRad)) * widthPx;
+  const clearancePx =
+    Math.min(center.y - freeArea.topPx, freeArea.bottomPx - center.y) - rotatedHeightPx / 2;
+  if (clearancePx <= 0) return null;
+  return {
+    opacity: Math.min(1, clearancePx / LABEL_FADE_DISTANCE_PX),
+    transform: [
       { translateX: center.x },
       { translateY: center.y },
-      { rotate: formatAngle(-rollDeg * RADIANS_PER_DEGREE) },
-    ]
-  );
+      { rotate: formatAngle(-rollRad) },
+    ],
+  };
 }

@@ -29,21 +29,18 @@ export function buildScene(
     turbines,
     outOfRangeTurbines: allTurbines.slice(turbines.length),
     nearestTurbine: allTurbines[0] ?? null,
-    visibleCount: turbines.filter(({ visibility }) => visibility !== 'hidden').length,
+    visibleCount: turbines.filter(({ visibility }) => visibility !== 'occluded').length,
     caveats: getCaveats(project, alternative.turbines),
     nearbyTurbines: [],
-    nearbyProjectNames: [],
     builtTurbines: [],
   };
 }
 
 /** Returns `scene` with `otherTurbines`, which are placed from its eye and sorted nearest first. */
 export function addNearbyTurbines(scene: Scene, otherTurbines: readonly SceneTurbine[]): Scene {
-  const nearbyTurbines = otherTurbines.filter(({ role }) => role === 'nearby');
   return {
     ...scene,
-    nearbyTurbines,
-    nearbyProjectNames: [...new Set(nearbyTurbines.map(({ project }) => project.name))],
+    nearbyTurbines: otherTurbines.filter(({ role }) => role === 'nearby'),
     builtTurbines: otherTurbines.filter(({ role }) => role === 'built'),
   };
 }

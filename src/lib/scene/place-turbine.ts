@@ -64,7 +64,7 @@ export function placeTurbine(
     tipHeightM,
     groundElevationM,
     occludedHeightM: sightLine?.occludedHeightM ?? 0,
-    visibility: isInRange ? classifyVisibility(turbine, unseenHeightM) : 'hidden',
+    visibility: isInRange ? classifyVisibility(turbine, unseenHeightM) : 'occluded',
     terrainQuality: sightLine?.quality ?? 'none',
     hasTerrainGaps: sightLine?.hasGaps ?? false,
     baseDirection: getPlacedDirection(placement, 0),

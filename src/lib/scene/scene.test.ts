@@ -12,8 +12,7 @@ import {
   createTestTurbine,
   TEST_EYE,
 } from '../../../test/support/scenes';
-import { addNearbyTurbines } from './build-scene';
-import { listNearbyTurbines, placeTurbinesInSlices } from './nearby-turbines';
+import { listNearbyTurbines } from './nearby-turbines';
 import { createEye } from './place-turbine';
 import { classifyVisibility } from './visibility';
 
@@ -71,7 +70,7 @@ describe('visibility', () => {
     [0, 'full'],
     [53, 'partial'],
     [161, 'bladesOnly'],
-    [245, 'hidden'],
+    [245, 'occluded'],
   ])('%d m occluded of 245 m is %s', (occludedHeightM, expected) => {
     expect(classifyVisibility({ hubHeightM: 160, rotorDiameterM: 170 }, occludedHeightM)).toBe(
       expected,
@@ -103,7 +102,7 @@ describe('visibility', () => {
     });
     expect(smallTurbine).toMatchObject({
       occludedHeightM: 0,
-      visibility: 'hidden',
+      visibility: 'occluded',
       terrainQuality: 'none',
     });
   });
@@ -152,17 +151,5 @@ describe('nearby projects', () => {
     expect(
       turbines.map(({ turbine }) => Math.round(getDistanceM(DEFAULT_POSITION, turbine))),
     ).toEqual(Array(5).fill(39_990));
-  });
-
-  test('the scene names each project once', async () => {
-    const turbines = await listTurbinesOf('public', 'planned', [
-      NORTH_TURBINE,
-      { bearingDeg: 9, distanceM: 900 },
-    ]);
-    const scene = addNearbyTurbines(
-      createTestScene([]),
-      await placeTurbinesInSlices(turbines, TEST_EYE, null),
-    );
-    expect(scene.nearbyProjectNames).toEqual(['Polar layout']);
   });
 });

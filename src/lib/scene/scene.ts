@@ -31,7 +31,7 @@ export interface SceneTurbine extends Placement {
   groundElevationM: number | null;
   /** How much of the turbine, from the ground up, terrain hides. 0 without terrain. */
   occludedHeightM: number;
-  /** `hidden` beyond the view range. */
+  /** `occluded` beyond the view range. */
   visibility: Visibility;
   /** Of the terrain between the eye and the turbine. */
   terrainQuality: TerrainQuality;
@@ -65,8 +65,6 @@ export interface Scene {
   caveats: Caveat[];
   /** Turbines of other planned and permitted projects within the view range. */
   nearbyTurbines: SceneTurbine[];
-  /** Nearest project first. */
-  nearbyProjectNames: string[];
   /** Built turbines of other projects within the view range. */
   builtTurbines: SceneTurbine[];
 }

@@ -1,7 +1,7 @@
 import { getCurvatureDropM } from '~/lib/geo/great-circle';
 import { getTipHeightM, type TurbineDimensions } from '~/lib/projects/project';
 
-export type Visibility = 'full' | 'partial' | 'bladesOnly' | 'hidden';
+export type Visibility = 'full' | 'partial' | 'bladesOnly' | 'occluded';
 
 /** The share of the tower that may be occluded in a fully visible turbine: the model's own error. */
 const FULL_VISIBILITY_TOLERANCE = 0.05;
@@ -10,7 +10,7 @@ export function classifyVisibility(
   dimensions: TurbineDimensions,
   occludedHeightM: number,
 ): Visibility {
-  if (occludedHeightM >= getTipHeightM(dimensions)) return 'hidden';
+  if (occludedHeightM >= getTipHeightM(dimensions)) return 'occluded';
   if (occludedHeightM >= dimensions.hubHeightM) return 'bladesOnly';
   return occludedHeightM > dimensions.hubHeightM * FULL_VISIBILITY_TOLERANCE ? 'partial' : 'full';
 }

@@ -17,7 +17,7 @@ export async function pickLandmark(app: AppSession, { lat, lon }: Position): Pro
 
 /** Confirms the open panel, and resolves once the badge names `method`. */
 export async function applyAlignment(app: AppSession, method: AlignmentMethod): Promise<void> {
-  await app.getByRole('button', method === 'skyline' ? 'common.done' : 'alignment.apply').click();
+  await app.getByRole('button', method === 'horizon' ? 'common.done' : 'alignment.apply').click();
   await app.page.getByText(app.translate(`ar.accuracy.aligned.${method}`)).waitFor();
 }
 

@@ -49,7 +49,7 @@ export async function runSuite(context: SuiteContext): Promise<SuiteResult> {
   for (const visibilityCase of cases) {
     const { expected } = visibilityCase;
     const { visibility, occludedHeightM, tipHeightM } = await placeCase(model, visibilityCase);
-    if ((visibility !== 'hidden') === expected.isTipVisible) agreementCount += 1;
+    if ((visibility !== 'occluded') === expected.isTipVisible) agreementCount += 1;
     errorsM.push(Math.abs(Math.min(occludedHeightM, tipHeightM) - expected.occludedHeightM));
   }
 

@@ -3,12 +3,12 @@ export const alignment = {
   title: 'Align the view',
   close: 'Close alignment',
   method: 'Alignment method',
-  methods: { landmark: 'Landmark', sun: 'Sun', skyline: 'Skyline' },
+  methods: { landmark: 'Landmark', sun: 'Sun', horizon: 'Skyline' },
   reset: 'Reset',
   apply: 'Align here',
   hint: {
     title: 'Turbines on the wrong hill?',
-    body: 'A compass is often 5–10° off, and Align corrects it.',
+    body: 'A compass is often 5–10° off. Tap Align.',
   },
   stale: {
     title: 'Is the view still aligned?',
@@ -42,7 +42,7 @@ export const alignment = {
     warning: 'Never look straight at the sun, only at the screen.',
     belowHorizon: 'The sun is below the horizon. Use a landmark or the skyline.',
   },
-  skyline: {
+  horizon: {
     drag: 'Drag sideways to match the real skyline.',
     slider: 'Computed skyline',
     moveLeft: 'Move the skyline left',

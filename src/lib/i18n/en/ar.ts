@@ -37,7 +37,7 @@ export const ar = {
     aligned: {
       landmark: 'aligned by landmark',
       sun: 'aligned by the sun',
-      skyline: 'aligned by skyline',
+      horizon: 'aligned by skyline',
     },
   },
   interruptions: {
@@ -87,11 +87,10 @@ export const ar = {
     },
   },
   notes: {
-    count_one: '{{count}} note',
-    count_other: '{{count}} notes',
+    title: 'About this view',
     outOfRange_one: '{{count}} turbine is beyond view range',
     outOfRange_other: '{{count}} turbines are beyond view range',
-    hidden: 'Hidden from here: {{hiddenCount}} of {{turbines}}',
+    occluded: 'Hidden from here: {{occludedCount}} of {{turbines}}',
     obstacles: 'Trees and buildings are not modelled',
     approximateTerrain: 'Approximate terrain',
     noTerrain: 'No terrain data here, so hills hide nothing',

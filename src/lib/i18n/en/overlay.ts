@@ -5,7 +5,7 @@ export const overlay = {
     full: 'Fully visible',
     partial: 'Partly visible',
     bladesOnly: 'Blades only',
-    hidden: 'Hidden',
+    occluded: 'Hidden',
     outOfRange: 'Beyond view range',
   },
   terrainLimits: {
@@ -20,8 +20,8 @@ export const overlay = {
     inView_other:
       '{{count}} turbines in view. The nearest is {{distance}} away and {{height}} tall.',
     noneInView: 'None of the project’s turbines is in view.',
-    hidden_one: '{{count}} is hidden by the terrain.',
-    hidden_other: '{{count}} are hidden by the terrain.',
+    occluded_one: '{{count}} is hidden by the terrain.',
+    occluded_other: '{{count}} are hidden by the terrain.',
     nearby_one: '{{count}} turbine of another project is in view.',
     nearby_other: '{{count}} turbines of other projects are in view.',
     left: '{{turbines}} to the left.',
@@ -37,7 +37,8 @@ export const overlay = {
     built: 'Already built · {{total}}',
     showMore: 'Show more ({{remaining}} left)',
     nearbySwitch: 'Neighbouring projects',
-    nearbySwitchHint: 'Within 40 km: planned and permitted in amber, built as violet markers',
+    nearbySwitchHint:
+      'Within 40 km: planned and permitted in amber, a violet arrow above built ones',
     outlineSwitch: 'Outline hidden parts',
     outlineSwitchHint: 'Shows faintly what the terrain hides',
   },

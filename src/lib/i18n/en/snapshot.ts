@@ -12,12 +12,13 @@ export const snapshot = {
   },
   stamp: {
     drawnView: 'Drawn view, not a photo',
+    viewpoint: 'from {{name}}',
     direction: 'Facing {{bearing}}',
     fieldOfView: 'Field of view {{horizontal}}° × {{vertical}}°',
     assumedFieldOfView: 'Field of view {{horizontal}}° × {{vertical}}° (assumed)',
     nearestTurbine: 'Nearest turbine {{distance}}, {{height}} tall',
     outlines: 'Faint outline: behind terrain',
-    builtMarkers: 'Violet marker: already built',
+    builtMarkers: 'Violet arrow: turbine already built',
     eyeHeight: 'Eye height {{height}}',
   },
 } as const;

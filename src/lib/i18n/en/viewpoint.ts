@@ -44,7 +44,6 @@ export const viewpoint = {
     change: 'Change viewpoint: {{name}}',
     groundElevation: 'Ground {{height}} above sea level',
     groundUnknown: 'Ground elevation unknown',
-    stampSubtitle: '{{alternative}} · from {{viewpoint}}',
     direction: 'Viewing direction',
     lookUp: 'Look up',
     lookDown: 'Look down',

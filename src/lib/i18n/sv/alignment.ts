@@ -5,12 +5,12 @@ export const alignment: Translation<'alignment'> = {
   title: 'Rikta in vyn',
   close: 'Stäng inriktningen',
   method: 'Metod för inriktning',
-  methods: { landmark: 'Objekt', sun: 'Sol', skyline: 'Horisont' },
+  methods: { landmark: 'Objekt', sun: 'Sol', horizon: 'Horisont' },
   reset: 'Nollställ',
   apply: 'Rikta hit',
   hint: {
     title: 'Står verken på fel kulle?',
-    body: 'Kompassen visar ofta 5–10° fel, så rikta in vyn.',
+    body: 'Kompassen visar ofta 5–10° fel. Tryck på Rikta in.',
   },
   stale: {
     title: 'Stämmer inriktningen?',
@@ -34,9 +34,9 @@ export const alignment: Translation<'alignment'> = {
     point: 'Ditt landmärke',
     aimAtPoint: 'Sikta på det. Bara riktningen rättas.',
     none: 'Inget uppfört verk syns',
-    noneBody: 'Välj på kartan en kyrka eller mast som du ser.',
+    noneBody: 'Ser du en kyrka eller mast? Välj den på kartan.',
     searching: 'Letar efter uppförda verk…',
-    tooNearTitle: 'För nära för GPS:en',
+    tooNearTitle: 'Landmärket är för nära',
     tooNear: 'Välj ett som ligger minst {{distance}} bort.',
   },
   sun: {
@@ -44,7 +44,7 @@ export const alignment: Translation<'alignment'> = {
     warning: 'Titta aldrig rakt mot solen, bara på skärmen.',
     belowHorizon: 'Solen är under horisonten. Använd ett landmärke eller horisontlinjen.',
   },
-  skyline: {
+  horizon: {
     drag: 'Dra i sidled tills linjen följer horisonten.',
     slider: 'Beräknad horisontlinje',
     moveLeft: 'Flytta linjen åt vänster',

@@ -36,7 +36,7 @@ export const ar: Translation<'ar'> = {
     aligned: {
       landmark: 'inriktad mot landmärke',
       sun: 'inriktad mot solen',
-      skyline: 'inriktad mot horisontlinjen',
+      horizon: 'inriktad mot horisontlinjen',
     },
   },
   interruptions: {
@@ -89,11 +89,10 @@ export const ar: Translation<'ar'> = {
     },
   },
   notes: {
-    count_one: '{{count}} anmärkning',
-    count_other: '{{count}} anmärkningar',
+    title: 'Om den här vyn',
     outOfRange_one: '{{count}} verk ligger utom räckvidd',
     outOfRange_other: '{{count}} verk ligger utom räckvidd',
-    hidden: 'Skymda härifrån: {{hiddenCount}} av {{turbines}}',
+    occluded: 'Skymda härifrån: {{occludedCount}} av {{turbines}}',
     obstacles: 'Träd och byggnader ingår inte',
     approximateTerrain: 'Ungefärlig terräng',
     noTerrain: 'Terrängdata saknas här, så höjder skymmer inget',

@@ -7,7 +7,7 @@ export const overlay: Translation<'overlay'> = {
     full: 'Helt synligt',
     partial: 'Delvis synligt',
     bladesOnly: 'Bara bladen',
-    hidden: 'Skymt',
+    occluded: 'Skymt',
     outOfRange: 'Utom synhåll',
   },
   terrainLimits: {
@@ -21,8 +21,8 @@ export const overlay: Translation<'overlay'> = {
     inView_other:
       '{{count}} verk i bild. Det närmaste står {{distance}} bort och är {{height}} högt.',
     noneInView: 'Inget av projektets verk är i bild.',
-    hidden_one: '{{count}} är skymt av terrängen.',
-    hidden_other: '{{count}} är skymda av terrängen.',
+    occluded_one: '{{count}} är skymt av terrängen.',
+    occluded_other: '{{count}} är skymda av terrängen.',
     nearby_one: '{{count}} verk från ett annat projekt är i bild.',
     nearby_other: '{{count}} verk från andra projekt är i bild.',
     left: '{{turbines}} till vänster.',
@@ -38,7 +38,7 @@ export const overlay: Translation<'overlay'> = {
     built: 'Redan uppförda · {{total}}',
     showMore: 'Visa fler ({{remaining}} kvar)',
     nearbySwitch: 'Närliggande projekt',
-    nearbySwitchHint: 'Inom 40 km: planerade och beviljade i gult, uppförda som lila markörer',
+    nearbySwitchHint: 'Inom 40 km: planerade och beviljade i gult, lila pil över uppförda',
     outlineSwitch: 'Kontur för skymda delar',
     outlineSwitchHint: 'Visar svagt det som terrängen skymmer',
   },

@@ -14,12 +14,13 @@ export const snapshot: Translation<'snapshot'> = {
   },
   stamp: {
     drawnView: 'Ritad vy, inte ett foto',
+    viewpoint: 'från {{name}}',
     direction: 'Riktning {{bearing}}',
     fieldOfView: 'Synfält {{horizontal}}° × {{vertical}}°',
     assumedFieldOfView: 'Synfält {{horizontal}}° × {{vertical}}° (antaget)',
     nearestTurbine: 'Närmaste verk {{distance}}, totalhöjd {{height}}',
     outlines: 'Svag kontur: bakom terrängen',
-    builtMarkers: 'Lila markering: redan uppfört',
+    builtMarkers: 'Lila pil: redan uppfört verk',
     eyeHeight: 'Ögonhöjd {{height}}',
   },
 };

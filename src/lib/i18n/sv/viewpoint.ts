@@ -46,7 +46,6 @@ export const viewpoint: Translation<'viewpoint'> = {
     change: 'Byt utsiktspunkt: {{name}}',
     groundElevation: 'Marknivå {{height}} över havet',
     groundUnknown: 'Marknivån är okänd',
-    stampSubtitle: '{{alternative}} · från {{viewpoint}}',
     direction: 'Blickriktning',
     lookUp: 'Titta uppåt',
     lookDown: 'Titta nedåt',
