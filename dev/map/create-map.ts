@@ -1,9 +1,10 @@
 import { Map as MapLibreMap } from 'maplibre-gl';
 
+import { toCoordinates } from '~/lib/geo/geojson';
 import type { MapCamera, MapRegion } from '~/services/map';
 import type { ColorScheme } from '~/theme/palettes';
 
-import { toLngLat, toPosition } from './map-features';
+import { toPosition } from './map-features';
 import { createMapStyle, ROTOR_IMAGE_PREFIX } from './map-style';
 
 const MAX_FIT_ZOOM = 15;
@@ -44,7 +45,12 @@ export function moveCamera(map: MapLibreMap, camera: MapCamera, durationMs: numb
   // MapLibre would keep a padding for later moves, whereas an offset applies once.
   const { top = 0, right = 0, bottom = 0, left = 0 } = camera.padding ?? {};
   const offset: [number, number] = [(left - right) / 2, (top - bottom) / 2];
-  map.easeTo({ center: toLngLat(camera.center), zoom: camera.zoom, offset, duration: durationMs });
+  map.easeTo({
+    center: toCoordinates(camera.center),
+    zoom: camera.zoom,
+    offset,
+    duration: durationMs,
+  });
 }
 
 export function getCamera(map: MapLibreMap): MapCamera {

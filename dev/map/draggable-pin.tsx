@@ -2,9 +2,10 @@ import { type Map as MapLibreMap, Marker } from 'maplibre-gl';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
+import { toCoordinates } from '~/lib/geo/geojson';
 import type { MapPin, MapViewProps } from '~/services/map';
 
-import { toLngLat, toPosition } from './map-features';
+import { toPosition } from './map-features';
 
 interface DraggablePinProps {
   map: MapLibreMap;
@@ -25,7 +26,7 @@ export const DraggablePin = memo(function DraggablePin({
       anchor: 'bottom',
       draggable: Boolean(getProps().onPinDragEnd),
     });
-    marker.setLngLat(toLngLat(pin.position)).addTo(map);
+    marker.setLngLat(toCoordinates(pin.position)).addTo(map);
     marker.on('dragend', () => getProps().onPinDragEnd?.(pin.id, toPosition(marker.getLngLat())));
     const pressPin = (): void => getProps().onPinPress?.(pin.id);
     element.addEventListener('click', pressPin);

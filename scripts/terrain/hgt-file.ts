@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { METERS_PER_LATITUDE_DEGREE } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
-import { METERS_PER_LATITUDE_DEGREE, NO_DATA } from '~/lib/terrain/terrain-grid';
+import { NO_DATA } from '~/lib/terrain/terrain-grid';
 
 const FILE_NAME_PATTERN = /^([NS])(\d{2})([EW])(\d{3})(?:\..+)?\.hgt(?:\.gz)?$/i;
 

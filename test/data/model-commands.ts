@@ -6,6 +6,7 @@ import { deleteOwnProject, getProject, saveOwnProject } from '~/lib/projects/pro
 import type { SnapshotProject } from '~/lib/public-data/snapshot-schema';
 
 import { createFixtureSnapshot } from '../../dev/fixture/projects';
+import { anyAlternative } from '../support/project-arbitraries';
 import {
   createCopy,
   createId,
@@ -26,19 +27,7 @@ export type Command = (state: ModelState) => Promise<void>;
 
 const FIXTURE = createFixtureSnapshot();
 
-const alternativeArbitrary = fc.record({
-  name: fc.string({ minLength: 1, maxLength: 20 }),
-  turbines: fc.array(
-    fc.record({
-      lat: fc.double({ min: 55, max: 69, noNaN: true }),
-      lon: fc.double({ min: 11, max: 24, noNaN: true }),
-      hubHeightM: fc.integer({ min: 100, max: 300 }),
-      rotorDiameterM: fc.integer({ min: 20, max: 200 }),
-      groundElevationM: fc.option(fc.integer({ min: 0, max: 1000 })),
-      dimensionsSource: fc.constant('entered' as const),
-    }),
-  ),
-});
+const alternativeArbitrary = anyAlternative(fc.string({ minLength: 1, maxLength: 20 }), 10);
 
 function selectValue<Value>(values: Map<string, Value>, index: number): Value | undefined {
   return [...values.values()][index % values.size];

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import { wrapDegrees } from './angles';
-import { getBearingDeg, getCurvatureDropM, getDestination, getDistanceM } from './great-circle';
+import {
+  getBearingDeg,
+  getBoundsAround,
+  getCurvatureDropM,
+  getDestination,
+  getDistanceM,
+} from './great-circle';
+import { isWithinBounds } from './position';
 
 test('one degree of latitude is 111,195 m on the 6,371 km sphere', () => {
   expect(getDistanceM({ lat: 59, lon: 15 }, { lat: 60, lon: 15 })).toBeCloseTo(111_194.93, 1);
@@ -30,3 +37,13 @@ test('getDestination inverts distance and bearing', () => {
     { seed: 1 },
   );
 });
+
+test.each([0, 90, 180, 270])(
+  'the bounds around a position contain its radius at %d°',
+  (bearingDeg) => {
+    const center = { lat: 68, lon: 20 };
+    const position = getDestination(center, bearingDeg, 39_999);
+
+    expect(isWithinBounds(position, getBoundsAround(center, 40_000))).toBe(true);
+  },
+);

@@ -1,7 +1,8 @@
 import { normalizeDegrees, RADIANS_PER_DEGREE, wrapDegrees } from './angles';
-import type { Position } from './position';
+import type { Bounds, Position } from './position';
 
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
+export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** The share of the geometric drop that remains after atmospheric refraction. */
 const CURVATURE_COEFFICIENT = 0.87;
@@ -43,6 +44,20 @@ export function getDestination(from: Position, bearingDeg: number, distanceM: nu
   return {
     lat: Math.asin(sinLat) / RADIANS_PER_DEGREE,
     lon: wrapDegrees(from.lon + deltaLonRad / RADIANS_PER_DEGREE),
+  };
+}
+
+/** Returns bounds that contain every position within `radiusM` of `center`, outside the polar caps. */
+export function getBoundsAround({ lat, lon }: Position, radiusM: number): Bounds {
+  const latRadiusDeg = radiusM / METERS_PER_LATITUDE_DEGREE;
+  // The limit keeps the bounds finite at the poles.
+  const polewardLatDeg = Math.min(80, Math.abs(lat) + latRadiusDeg);
+  const lonRadiusDeg = latRadiusDeg / Math.cos(polewardLatDeg * RADIANS_PER_DEGREE);
+  return {
+    south: lat - latRadiusDeg,
+    west: lon - lonRadiusDeg,
+    north: lat + latRadiusDeg,
+    east: lon + lonRadiusDeg,
   };
 }
 

@@ -1,4 +1,5 @@
-import { normalizeDegrees, RADIANS_PER_DEGREE } from '~/lib/geo/angles';
+import { RADIANS_PER_DEGREE } from '~/lib/geo/angles';
+import { getDirectionAngles } from '~/lib/projection/direction';
 import type { DeviceRotation, MotionService } from '~/services/sensors';
 
 import type { CameraOrientation } from './camera-orientation';
@@ -19,10 +20,11 @@ export function toMagneticOrientation(
   const east = -Math.cos(yawRad) * Math.sin(gamma) - Math.sin(yawRad) * sinBetaCosGamma;
   const north = -Math.sin(yawRad) * Math.sin(gamma) + Math.cos(yawRad) * sinBetaCosGamma;
   const up = -Math.cos(beta) * Math.cos(gamma);
+  const { bearingDeg, elevationDeg } = getDirectionAngles({ east, north, up });
 
   return {
-    headingDeg: normalizeDegrees(Math.atan2(east, north) / RADIANS_PER_DEGREE),
-    pitchDeg: Math.atan2(up, Math.hypot(east, north)) / RADIANS_PER_DEGREE,
+    headingDeg: bearingDeg,
+    pitchDeg: elevationDeg,
     rollDeg: Math.atan2(Math.cos(beta) * Math.sin(gamma), Math.sin(beta)) / RADIANS_PER_DEGREE,
   };
 }

@@ -1,4 +1,5 @@
 import { normalizeDegrees, RADIANS_PER_DEGREE } from '~/lib/geo/angles';
+import { clampValue } from '~/lib/numbers/clamp-value';
 
 /** A vector from the observer's eye, in the local horizontal frame. Its length is arbitrary. */
 export interface Direction {
@@ -58,5 +59,5 @@ export function combineDirections(
 /** Returns the angle between two unit vectors. */
 export function getSeparationDeg(first: Direction, second: Direction): number {
   'worklet';
-  return Math.acos(Math.max(-1, Math.min(1, getDotProduct(first, second)))) / RADIANS_PER_DEGREE;
+  return Math.acos(clampValue(getDotProduct(first, second), -1, 1)) / RADIANS_PER_DEGREE;
 }

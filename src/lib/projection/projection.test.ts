@@ -9,10 +9,11 @@ import {
 import { createTestTurbine, TEST_EYE } from '../../../test/support/scenes';
 import { createCameraMatrix, projectDirection, unprojectPoint } from './camera';
 import { createDirection, getDirectionAngles } from './direction';
-import { createViewport, getHorizontalFovDeg, getVerticalFovDeg } from './viewport';
+import { createViewport, getHorizontalFovDeg } from './viewport';
 
 const SEEDED = { seed: 2027, numRuns: 300 };
 const tanDeg = (angleDeg) => Math.tan((angleDeg * Math.PI) / 180);
+const getVerticalFovDeg = (viewport) => getHorizontalFovDeg(viewport, 90);
 
 function project(direction, orientation, viewport = PHONE_VIEWPORT) {
   return projectDirection(

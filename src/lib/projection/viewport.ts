@@ -46,12 +46,6 @@ export function getHorizontalFovDeg(viewport: Viewport, rollDeg = 0): number {
   return getFovDeg(extentPx, viewport.focalLengthPx);
 }
 
-/** Returns the field of view at right angles to the horizon, through the centre, at `rollDeg`. */
-export function getVerticalFovDeg(viewport: Viewport, rollDeg = 0): number {
-  'worklet';
-  return getHorizontalFovDeg(viewport, rollDeg + 90);
-}
-
 export function getDiagonalFovDeg(viewport: Viewport): number {
   'worklet';
   return getFovDeg(Math.hypot(viewport.width, viewport.height), viewport.focalLengthPx);

@@ -1,6 +1,5 @@
 import type { Database } from '~/lib/database/schema';
-import { RADIANS_PER_DEGREE } from '~/lib/geo/angles';
-import { EARTH_RADIUS_M, getDistanceM } from '~/lib/geo/great-circle';
+import { getBoundsAround, getDistanceM } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
 import type { Eye } from '~/lib/projection/placement';
 import type { TerrainArea } from '~/lib/terrain/terrain-area';
@@ -9,15 +8,12 @@ import { createTimeSlicer } from '~/lib/scheduling/time-slicer';
 import { placeTurbine, type ProjectTurbine } from './place-turbine';
 import { compareDistances, MAX_VIEW_DISTANCE_M, type SceneTurbine } from './scene';
 
-const RANGE_LAT_DEG = MAX_VIEW_DISTANCE_M / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
-
 /** Lists the planned, permitted and built public turbines within the view range of `center`. */
 export async function listNearbyTurbines(
   database: Database,
   center: Position,
 ): Promise<ProjectTurbine[]> {
-  const polewardLatDeg = Math.min(89.9, Math.abs(center.lat) + RANGE_LAT_DEG);
-  const rangeLonDeg = RANGE_LAT_DEG / Math.cos(polewardLatDeg * RADIANS_PER_DEGREE);
+  const { south, west, north, east } = getBoundsAround(center, MAX_VIEW_DISTANCE_M);
   const rows = await database
     .selectFrom('turbine')
     .innerJoin('alternative', 'alternative.id', 'turbine.alternativeId')
@@ -34,10 +30,8 @@ export async function listNearbyTurbines(
     .select(['turbine.order', 'projectId', 'project.name', 'status', 'municipality'])
     .where('source', '=', 'public')
     .where('status', 'in', ['planned', 'permitted', 'built'])
-    .where((builder) =>
-      builder.between('lat', center.lat - RANGE_LAT_DEG, center.lat + RANGE_LAT_DEG),
-    )
-    .where((builder) => builder.between('lon', center.lon - rangeLonDeg, center.lon + rangeLonDeg))
+    .where((builder) => builder.between('lat', south, north))
+    .where((builder) => builder.between('lon', west, east))
     .execute();
   return rows
     .filter((row) => getDistanceM(center, row) <= MAX_VIEW_DISTANCE_M)

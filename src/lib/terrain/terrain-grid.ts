@@ -1,5 +1,4 @@
-import { RADIANS_PER_DEGREE } from '~/lib/geo/angles';
-import { EARTH_RADIUS_M } from '~/lib/geo/great-circle';
+import { getBoundsAround } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
 
 /** Samples lie 3″ apart in latitude and 6″ in longitude, which is 93 m each way at 60° N. */
@@ -15,8 +14,6 @@ export const TILE_COLUMN_COUNT = TILE_CELL_COLUMN_COUNT + 1;
 export const TILE_SAMPLE_COUNT = TILE_ROW_COUNT * TILE_COLUMN_COUNT;
 
 export const NO_DATA = -32768;
-
-export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** The south-west corner of a tile, in tiles from the equator and the prime meridian. */
 export interface TileAddress {
@@ -54,12 +51,9 @@ export function getSamplePosition(address: TileAddress, row: number, column: num
 
 /** Returns the tiles that cover `radiusM` around `center`. */
 export function getTileRange(center: Position, radiusM: number): TileRange {
-  const latRadiusDeg = radiusM / METERS_PER_LATITUDE_DEGREE;
-  // The cap keeps the range finite at the poles.
-  const polewardLatDeg = Math.min(80, Math.abs(center.lat) + latRadiusDeg);
-  const lonRadiusDeg = latRadiusDeg / Math.cos(polewardLatDeg * RADIANS_PER_DEGREE);
-  const first = getTileAddress({ lat: center.lat - latRadiusDeg, lon: center.lon - lonRadiusDeg });
-  const last = getTileAddress({ lat: center.lat + latRadiusDeg, lon: center.lon + lonRadiusDeg });
+  const { south, west, north, east } = getBoundsAround(center, radiusM);
+  const first = getTileAddress({ lat: south, lon: west });
+  const last = getTileAddress({ lat: north, lon: east });
   return {
     ...first,
     tileRowCount: last.tileRow - first.tileRow + 1,

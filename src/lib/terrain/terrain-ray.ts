@@ -1,10 +1,11 @@
 import { getCurvatureDropM, getDestination } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
+import { MAX_VIEW_DISTANCE_M } from '~/lib/scene/scene';
 
 import type { TerrainArea } from './terrain-area';
 
-/** How far from the observer terrain is loaded and traced. */
-export const TERRAIN_RANGE_M = 40_000;
+/** How far from the observer terrain is loaded and traced: as far as turbines are drawn. */
+export const TERRAIN_RANGE_M = MAX_VIEW_DISTANCE_M;
 
 export interface TerrainObserver extends Position {
   /** Above sea level: the ground's elevation plus the eye height. */

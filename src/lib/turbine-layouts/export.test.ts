@@ -3,19 +3,18 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { createI18n } from '~/lib/i18n/create-i18n';
-import { DIMENSIONS_SOURCES, PROJECT_STATUSES } from '~/lib/projects/project';
+import { PROJECT_STATUSES } from '~/lib/projects/project';
 import { projectSchema } from '~/lib/projects/project-schema';
 
 import { createOwnProject, RIDGE_PROJECT } from '../../../dev/fixture/own-projects';
 import { createPickedFile, getInitialLayout } from '../../../test/support/layout-files';
+import { anyAlternative, anyNumber } from '../../../test/support/project-arbitraries';
 import { createImportedProject, getAlternativeValues } from './create-imported-project';
 import { createFileName } from './file-name';
 import { readLayoutFile, readLayoutText } from './read-layout';
 import { writeAlternativeCsv } from './write-alternative-csv';
 import { writeProjectGeoJson } from './write-project-geojson';
 
-// JSON writes −0 as 0.
-const createNumber = (min, max) => fc.double({ min, max, noNaN: true }).map((value) => value + 0);
 const createText = (maxLength) =>
   fc.string({
     unit: fc.oneof(
@@ -28,17 +27,6 @@ const anyName = createText(60)
   .map((text) => text.trim())
   .filter((text) => text !== '');
 
-const anyTurbine = fc
-  .record({
-    lat: createNumber(-90, 90),
-    lon: createNumber(-180, 180),
-    hubHeightM: createNumber(30, 300),
-    rotorDiameterM: createNumber(20, 300),
-    groundElevationM: fc.option(createNumber(-500, 5000)),
-    dimensionsSource: fc.constantFrom(...DIMENSIONS_SOURCES),
-  })
-  .filter(({ hubHeightM, rotorDiameterM }) => rotorDiameterM <= 2 * hubHeightM);
-
 const anyProject = fc
   .tuple(
     fc.record({
@@ -48,7 +36,7 @@ const anyProject = fc
       municipality: fc.option(anyName),
       wind: fc.option(
         fc.record({
-          directionDeg: createNumber(0, 360),
+          directionDeg: anyNumber(0, 360),
           source: anyName,
           fetchedAt: fc.constant('2027-01-02'),
         }),
@@ -56,7 +44,7 @@ const anyProject = fc
       unpositionedTurbineCount: fc.nat(200),
       isAppealed: fc.boolean(),
     }),
-    fc.array(fc.record({ name: anyName, turbines: fc.array(anyTurbine, { maxLength: 100 }) }), {
+    fc.array(anyAlternative(anyName, 12), {
       minLength: 1,
       maxLength: 10,
     }),

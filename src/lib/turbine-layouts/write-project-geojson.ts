@@ -1,3 +1,4 @@
+import { createPointFeature } from '~/lib/geo/geojson';
 import { getTipHeightM, type Project } from '~/lib/projects/project';
 import type { SharedFile } from '~/services/files';
 
@@ -13,9 +14,8 @@ export const PROJECT_FILE_VERSION = 1;
 export function writeProjectGeoJson(project: Project): SharedFile {
   const { alternatives } = project;
   const features = alternatives.flatMap((alternative, alternativeIndex) =>
-    alternative.turbines.map((turbine, turbineIndex) => ({
-      type: 'Feature',
-      properties: {
+    alternative.turbines.map((turbine, turbineIndex) =>
+      createPointFeature(turbine, {
         alternative: alternative.name,
         alternativeIndex,
         turbine: turbineIndex + 1,
@@ -24,9 +24,8 @@ export function writeProjectGeoJson(project: Project): SharedFile {
         tipHeightM: getTipHeightM(turbine),
         groundElevationM: turbine.groundElevationM,
         dimensionsSource: turbine.dimensionsSource,
-      },
-      geometry: { type: 'Point', coordinates: [turbine.lon, turbine.lat] },
-    })),
+      }),
+    ),
   );
   const vindsikt = {
     version: PROJECT_FILE_VERSION,

@@ -2,9 +2,10 @@ import { PointAnnotation } from '@rnmapbox/maps';
 import { memo, type ReactElement, type RefObject, useEffect, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { toCoordinates } from '~/lib/geo/geojson';
 import type { MapPin, MapViewProps } from '~/services/map';
 
-import { toCoordinates, toPosition } from './mapbox-values';
+import { toPosition } from './mapbox-values';
 
 type PinListeners = Pick<MapViewProps, 'onPinPress' | 'onPinDragEnd'>;
 

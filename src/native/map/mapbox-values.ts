@@ -1,5 +1,6 @@
 import type { CameraStop, MapState } from '@rnmapbox/maps';
 
+import { type Coordinates, toCoordinates } from '~/lib/geo/geojson';
 import type { Bounds, Position } from '~/lib/geo/position';
 import type { MapCamera, MapRegion } from '~/services/map';
 import type { ColorScheme } from '~/theme/palettes';
@@ -8,12 +9,6 @@ export const STYLE_URLS: Record<ColorScheme, string> = {
   light: 'mapbox://styles/mapbox/light-v11',
   dark: 'mapbox://styles/mapbox/dark-v11',
 };
-
-type Coordinates = [lon: number, lat: number];
-
-export function toCoordinates({ lat, lon }: Position): Coordinates {
-  return [lon, lat];
-}
 
 export function toPosition([lon = NaN, lat = NaN]: readonly number[]): Position {
   return { lat, lon };

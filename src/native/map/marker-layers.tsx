@@ -2,11 +2,11 @@ import { CircleLayer, Images, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Feature, FeatureCollection } from 'geojson';
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
 
+import { toCoordinates } from '~/lib/geo/geojson';
 import type { MapMarker, MapViewProps } from '~/services/map';
 import { PALETTES } from '~/theme/palettes';
 
 import rotorImage from '../../../assets/images/map-rotor.png';
-import { toCoordinates } from './mapbox-values';
 
 type PressHandler = NonNullable<ComponentProps<typeof ShapeSource>['onPress']>;
 

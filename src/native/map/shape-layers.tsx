@@ -1,28 +1,17 @@
 import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
-import type { Feature } from 'geojson';
 import { memo, type ReactElement } from 'react';
 
-import type { MapShape, MapViewProps } from '~/services/map';
-
-import { toCoordinates } from './mapbox-values';
-
-function toFeature({ kind, positions, color }: MapShape): Feature {
-  const coordinates = positions.map(toCoordinates);
-  return {
-    type: 'Feature',
-    properties: { kind, color },
-    geometry:
-      kind === 'area'
-        ? { type: 'Polygon', coordinates: [[...coordinates, ...coordinates.slice(0, 1)]] }
-        : { type: 'LineString', coordinates },
-  };
-}
+import { createShapeFeature } from '~/lib/geo/geojson';
+import type { MapViewProps } from '~/services/map';
 
 export const ShapeLayers = memo(function ShapeLayers({
   shapes = [],
 }: Pick<MapViewProps, 'shapes'>): ReactElement {
   return (
-    <ShapeSource id="shapes" shape={{ type: 'FeatureCollection', features: shapes.map(toFeature) }}>
+    <ShapeSource
+      id="shapes"
+      shape={{ type: 'FeatureCollection', features: shapes.map(createShapeFeature) }}
+    >
       <FillLayer
         id="area-fills"
         filter={['==', ['get', 'kind'], 'area']}

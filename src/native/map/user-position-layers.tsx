@@ -1,20 +1,13 @@
 import { CircleLayer, ShapeSource } from '@rnmapbox/maps';
-import type { Feature } from 'geojson';
 import type { ReactElement } from 'react';
 
+import { createPointFeature } from '~/lib/geo/geojson';
 import type { Position } from '~/lib/geo/position';
 import { type ColorScheme, PALETTES } from '~/theme/palettes';
-
-import { toCoordinates } from './mapbox-values';
 
 interface UserPositionLayersProps {
   position?: Position | null;
   colorScheme: ColorScheme;
-}
-
-function toFeature(position: Position): Feature {
-  const coordinates = toCoordinates(position);
-  return { type: 'Feature', properties: {}, geometry: { type: 'Point', coordinates } };
 }
 
 /** Mapbox's own location puck is not used: it would start a second location watch. */
@@ -23,7 +16,7 @@ export function UserPositionLayers({
   colorScheme,
 }: UserPositionLayersProps): ReactElement {
   const { primary, surface } = PALETTES[colorScheme];
-  const features = position ? [toFeature(position)] : [];
+  const features = position ? [createPointFeature(position)] : [];
   return (
     <ShapeSource id="user-position" shape={{ type: 'FeatureCollection', features }}>
       <CircleLayer
