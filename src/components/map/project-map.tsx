@@ -16,6 +16,8 @@ import { ThemedMap } from './themed-map';
 
 /** Zooming slightly past the level at which a cluster splits keeps rounding from undoing it. */
 const EXPANSION_ZOOM_MARGIN = 0.3;
+/** A large cluster splits at the next level, which would take six taps from country to project. */
+const MIN_ZOOM_STEP = 1.5;
 
 interface ProjectMapProps extends Pick<
   MapViewProps,
@@ -71,7 +73,10 @@ export function ProjectMap({
     if ('projects' in result) {
       onProjectsPress(result.projects);
     } else {
-      const zoom = index.getExpansionZoom(result.cluster.id) + EXPANSION_ZOOM_MARGIN;
+      const zoom = Math.max(
+        index.getExpansionZoom(result.cluster) + EXPANSION_ZOOM_MARGIN,
+        region.zoom + MIN_ZOOM_STEP,
+      );
       mapRef.current?.moveCamera({ center: result.cluster.center, zoom });
     }
   }

@@ -14,6 +14,8 @@ const center = { lat: 59, lon: 15 };
 const turbinePositions = [0, 120, 240].map((bearingDeg) => getDestination(center, bearingDeg, 800));
 const planned = createProjectSummary('planned', { turbinePositions });
 const built = createProjectSummary('built', { turbinePositions: [center], status: 'built' });
+const permitted = createProjectSummary('permitted', { turbinePositions, status: 'permitted' });
+const rejected = createProjectSummary('rejected', { turbinePositions, status: 'rejected' });
 const own = createProjectSummary('own', { turbinePositions: [center], source: 'own' });
 
 function createContent(projects, zoom, selectedProject = null) {
@@ -29,16 +31,23 @@ function tapEveryMarker(content) {
   );
 }
 
-test('nearby public projects form one counted cluster at a low zoom level', () => {
-  expect(createContent([planned, built], 5).markers).toMatchObject([
+test('nearby planned and permitted projects form one counted cluster at a low zoom level', () => {
+  expect(createContent([planned, permitted], 5).markers).toMatchObject([
     { text: '2', color: palette['public-project'] },
   ]);
 });
 
 test('an own project is blue and stays out of the cluster', () => {
-  expect(createContent([planned, built, own], 5).markers).toMatchObject([
+  expect(createContent([planned, permitted, own], 5).markers).toMatchObject([
     { text: '2' },
     { color: palette['own-project'] },
+  ]);
+});
+
+test('built and rejected projects form an uncounted ring below a planned project', () => {
+  expect(createContent([planned, built, rejected], 5).markers).toMatchObject([
+    { text: undefined, color: palette.surface },
+    { id: 'planned:0', color: palette['public-project'] },
   ]);
 });
 
@@ -73,8 +82,14 @@ test('a project without turbines draws nothing', () => {
 });
 
 test('a tap on a cluster resolves to the cluster', () => {
-  expect(tapEveryMarker(createContent([planned, built], 5))).toMatchObject({
+  expect(tapEveryMarker(createContent([planned, permitted], 5))).toMatchObject({
     cluster: { projectCount: 2 },
+  });
+});
+
+test('a tap on a planned project ignores the cluster of others below it', () => {
+  expect(tapEveryMarker(createContent([planned, built, rejected], 5))).toEqual({
+    projects: [planned],
   });
 });
 

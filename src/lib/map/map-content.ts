@@ -5,14 +5,17 @@ import type { Palette } from '~/theme/palettes';
 
 import {
   DETAIL_ZOOM,
-  type LocatedProject,
   locateProject,
   type ProjectCluster,
   type ProjectIndex,
 } from './project-index';
+import {
+  createClusterMarker,
+  createProjectMarkers,
+  getProjectColor,
+  isDrawnInDetail,
+} from './project-markers';
 import { getProjectOutline } from './project-outline';
-
-const CAPTION_ZOOM = 7;
 
 export type MarkerTarget = { cluster: ProjectCluster } | { project: ProjectSummary };
 
@@ -21,19 +24,6 @@ export interface MapContent {
   shapes: MapShape[];
   /** What a tap on each marker selects, by marker id. */
   targets: Map<string, MarkerTarget>;
-}
-
-type MarkerColors = Pick<MapMarker, 'color' | 'strokeColor' | 'contentColor'>;
-
-/** Prospective projects are filled, so that they stand out from the hollow remainder. */
-function getMarkerColors(color: string, isFilled: boolean, palette: Palette): MarkerColors {
-  return isFilled
-    ? { color, strokeColor: palette.surface, contentColor: palette.surface }
-    : { color: palette.surface, strokeColor: color, contentColor: color };
-}
-
-function getProjectColor(project: ProjectSummary, palette: Palette): string {
-  return palette[project.source === 'own' ? 'own-project' : 'public-project'];
 }
 
 /** Adds half the extent on every side, so that a short pan uncovers no empty map. */
@@ -48,47 +38,15 @@ function expandBounds({ south, west, north, east }: Bounds): Bounds {
   };
 }
 
-function createClusterMarker(cluster: ProjectCluster, palette: Palette): MapMarker {
-  return {
-    id: `cluster:${cluster.id}`,
-    position: cluster.center,
-    radiusPx: (cluster.hasProspectiveProject ? 13 : 11) + 3 * Math.log10(cluster.projectCount),
-    text: String(cluster.projectCount),
-    ...getMarkerColors(palette['public-project'], cluster.hasProspectiveProject, palette),
-  };
+export function isProspectiveTarget(target: MarkerTarget): boolean {
+  return 'cluster' in target ? target.cluster.isProspective : isProspective(target.project);
 }
 
-/** Returns one marker for each turbine when `isDetailed`, else one for the project. */
-function createProjectMarkers(
-  { project, bounds, center }: LocatedProject,
-  { isDetailed, isSelected, zoom }: { isDetailed: boolean; isSelected: boolean; zoom: number },
-  palette: Palette,
-): MapMarker[] {
-  const isFilled = isProspective(project);
-  const colors = getMarkerColors(getProjectColor(project, palette), isFilled, palette);
-  // Turbines are about 500 m apart, so their discs shrink with the zoom to stay separate.
-  const fullRadiusPx = isFilled ? 13 : 10;
-  const radiusPx = isDetailed
-    ? Math.min(fullRadiusPx, Math.max(4, 4 * 2 ** (zoom - DETAIL_ZOOM)))
-    : fullRadiusPx;
-  const positions = isDetailed ? project.turbinePositions : [center];
-  // A selected project with several markers has its outline highlighted instead.
-  if (isSelected && positions.length === 1) colors.strokeColor = palette.primary;
-  const captionIndex = isDetailed ? positions.findIndex(({ lat }) => lat === bounds.south) : 0;
-
-  return positions.map((position, index) => ({
-    id: `${project.id}:${index}`,
-    position,
-    radiusPx,
-    hasRotorIcon: radiusPx >= 8,
-    caption: zoom >= CAPTION_ZOOM && index === captionIndex ? project.name : undefined,
-    ...colors,
-  }));
-}
-
-/** Later projects are drawn on top. */
-function getDrawingRank({ project }: LocatedProject): number {
-  return Number(isProspective(project)) + Number(project.source === 'own');
+/** A higher value is drawn later, and so on top. */
+function getDrawingOrder(target: MarkerTarget, selectedProject: ProjectSummary | null): number {
+  if ('project' in target && target.project.id === selectedProject?.id) return 3;
+  if ('project' in target && target.project.source === 'own') return 2;
+  return isProspectiveTarget(target) ? 1 : 0;
 }
 
 /** Returns what the map draws in `region`. `selectedProject` is drawn even when filtered out. */
@@ -104,30 +62,32 @@ export function createMapContent(
     zoom >= DETAIL_ZOOM
       ? { clusters: [], projects: index.listProjects(bounds) }
       : index.listClustered(bounds, zoom);
-  const drawnProjects = projects
-    .filter(({ project }) => project.id !== selectedProject?.id)
-    .sort((first, second) => getDrawingRank(first) - getDrawingRank(second));
+  const drawnProjects = projects.filter(({ project }) => project.id !== selectedProject?.id);
   if (selectedProject?.turbinePositions.length) drawnProjects.push(locateProject(selectedProject));
+  const items = [...clusters.map((cluster) => ({ cluster })), ...drawnProjects].sort(
+    (first, second) =>
+      getDrawingOrder(first, selectedProject) - getDrawingOrder(second, selectedProject),
+  );
 
   const content: MapContent = { markers: [], shapes: [], targets: new Map() };
   const addMarker = (marker: MapMarker, target: MarkerTarget): void => {
     content.markers.push(marker);
     content.targets.set(marker.id, target);
   };
-  for (const cluster of clusters) addMarker(createClusterMarker(cluster, palette), { cluster });
-  for (const located of drawnProjects) {
-    const { project } = located;
-    const isSelected = project.id === selectedProject?.id;
-    const isDetailed = zoom >= (isSelected ? CAPTION_ZOOM : DETAIL_ZOOM);
-    for (const marker of createProjectMarkers(located, { isDetailed, isSelected, zoom }, palette)) {
-      addMarker(marker, { project });
+  for (const item of items) {
+    if ('cluster' in item) {
+      addMarker(createClusterMarker(item.cluster, zoom, palette), item);
+      continue;
     }
-    if (isDetailed && project.turbinePositions.length > 1) {
+    const { project } = item;
+    const options = { isSelected: project.id === selectedProject?.id, zoom };
+    for (const marker of createProjectMarkers(item, options, palette)) addMarker(marker, item);
+    if (isDrawnInDetail(options) && project.turbinePositions.length > 1) {
       content.shapes.push({
         id: project.id,
         kind: 'area',
         positions: getProjectOutline(project.turbinePositions),
-        color: isSelected ? palette.primary : getProjectColor(project, palette),
+        color: options.isSelected ? palette.primary : getProjectColor(project, palette),
       });
     }
   }

@@ -2,28 +2,28 @@ import { findNearest } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
 import type { ProjectSummary } from '~/lib/projects/project';
 
-import type { MapContent } from './map-content';
+import { isProspectiveTarget, type MapContent } from './map-content';
 import type { ProjectCluster } from './project-index';
 
 export type TapResult = { cluster: ProjectCluster } | { projects: ProjectSummary[] };
 
 /**
  * Decides what a tap on `markerIds` at `position` means: the cluster when that is the nearest
- * marker, else every distinct project under the tap.
+ * marker, else every distinct project under the tap. Filled markers win over the rings below them.
  */
 export function resolveMarkerTap(
   content: MapContent,
   markerIds: readonly string[],
   position: Position,
 ): TapResult {
-  const hits = content.markers
-    .filter(({ id }) => markerIds.includes(id))
-    .map((marker) => ({ ...marker.position, target: content.targets.get(marker.id) }));
-  const nearestTarget = findNearest(position, hits)?.item.target;
-  if (nearestTarget && 'cluster' in nearestTarget) return nearestTarget;
-  const projects = hits.flatMap(({ target }) =>
-    target && 'project' in target ? [target.project] : [],
-  );
+  const hits = content.markers.flatMap((marker) => {
+    const target = markerIds.includes(marker.id) && content.targets.get(marker.id);
+    return target ? [{ ...marker.position, target }] : [];
+  });
+  const filledHits = hits.filter(({ target }) => isProspectiveTarget(target));
+  const nearest = findNearest(position, filledHits.length > 0 ? filledHits : hits);
+  if (nearest && 'cluster' in nearest.item.target) return nearest.item.target;
+  const projects = hits.flatMap(({ target }) => ('project' in target ? [target.project] : []));
   // Markers are in drawing order, and the topmost project is the likeliest choice.
   return { projects: [...new Set(projects.reverse())] };
 }
