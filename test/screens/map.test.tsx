@@ -1,20 +1,25 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { RIDGE_PROJECT } from '../../dev/fixture/own-projects';
 import { advanceTime, renderApplication } from '../support/render-application';
+import {
+  doublePressView,
+  enterText,
+  fireOnView,
+  pressByRole,
+  pressElement,
+  pressText,
+  pressViews,
+} from '../support/screen-driver';
 
 const OFFLINE_BANNER = 'Offline – map may be incomplete';
 
-async function press(element) {
-  fireEvent.press(element);
-  await advanceTime(500);
-}
-
 async function openSheetBySearch(query) {
-  await press(screen.getByLabelText('Search projects'));
+  await pressElement(screen.getByLabelText('Search projects'));
   fireEvent.changeText(screen.getByLabelText('Project or municipality'), query);
   await advanceTime(200);
-  await press(screen.getAllByTestId('project-row')[0]);
+  await pressElement(screen.getAllByTestId('project-row')[0]);
   return within(screen.getByTestId('project-sheet'));
 }
 
@@ -28,21 +33,22 @@ describe('the map', () => {
 
   test('the Own filter leaves only own projects', async () => {
     await renderApplication({ ownProjects: [RIDGE_PROJECT] });
-    await press(screen.getByLabelText('Own'));
+    await pressElement(screen.getByLabelText('Own'));
     const markerIds = screen.getByTestId('map-view').props.markers.map(({ id }) => id);
     expect(new Set(markerIds.map((id) => id.split(':')[0]))).toEqual(new Set(['ridge']));
   });
 
   test('the status filter hides planned projects', async () => {
     await renderApplication();
-    await press(screen.getByLabelText('Filter by status'));
-    await press(screen.getByRole('switch', { name: 'Planned' }));
+    await pressElement(screen.getByLabelText('Filter by status'));
+    await pressByRole('switch', 'Planned');
+    await pressByRole('button', 'Close');
     expect(getFirstCard().getByText('Korpmossen')).toBeTruthy();
   });
 
   test('a tap on a cluster zooms in', async () => {
     await renderApplication({ device: { locationPermission: 'denied' } });
-    await press(screen.getAllByTestId(/^map-marker-cluster/)[0]);
+    await pressElement(screen.getAllByTestId(/^map-marker-cluster/)[0]);
     expect(screen.getByTestId('map-view').props.camera.zoom).toBeGreaterThan(5);
   });
 
@@ -53,7 +59,7 @@ describe('the map', () => {
 
   test('the location card asks for the permission and then gives way to distances', async () => {
     await renderApplication({ device: { locationPermission: 'undetermined' } });
-    await press(screen.getByTestId('location-card'));
+    await pressViews('location-card');
     await advanceTime(1500);
     expect(getFirstCard().getByText(/^2\.\d km$/)).toBeTruthy();
   });
@@ -80,7 +86,7 @@ describe('the map', () => {
 
   test('the AR button opens the nearest project once location is allowed', async () => {
     await renderApplication({ device: { locationPermission: 'undetermined' } });
-    await press(screen.getByTestId('tab-ar'));
+    await pressViews('tab-ar');
     await advanceTime(3000);
     expect(screen).toHavePathname('/ar');
     expect(screen.getByText('Tallåsen')).toBeTruthy();
@@ -106,14 +112,50 @@ describe('the project sheet', () => {
   test("links to the area's other parts", async () => {
     await renderApplication();
     const sheet = await openSheetBySearch('hjortron');
-    await press(sheet.getByText('Also 63 built'));
+    await pressElement(sheet.getByText('Also 63 built'));
     expect(screen.getByTestId('sheet-turbine-count')).toHaveTextContent('63');
+  });
+
+  test('names the alternative that it describes', async () => {
+    await renderApplication({ ownProjects: [RIDGE_PROJECT], initialUrl: '/?projectId=ridge' });
+    expect(screen.getByText('Showing “Ridge”, one of 2 alternatives')).toBeTruthy();
   });
 
   test('of an own project offers alternatives in place of a copy', async () => {
     await renderApplication({ ownProjects: [RIDGE_PROJECT], initialUrl: '/?projectId=ridge' });
     expect(screen.getByText('Alternatives')).toBeTruthy();
     expect(screen.queryByText('Copy as own project')).toBeNull();
+  });
+});
+
+describe('between the map and other screens', () => {
+  const ridgeSheet = { ownProjects: [RIDGE_PROJECT], initialUrl: '/?projectId=ridge' };
+
+  test.each(['sheet-view-in-ar', 'sheet-viewpoint', 'sheet-alternatives', 'sheet-edit'])(
+    'a double tap on %s opens one screen',
+    async (testId) => {
+      await renderApplication(ridgeSheet);
+      await doublePressView(testId);
+      act(() => router.back());
+      await advanceTime(500);
+      expect(screen).toHavePathname('/');
+    },
+  );
+
+  test('a saved project opens on the map, although the filter hides own projects', async () => {
+    await renderApplication({ settings: { mapFilter: 'public' } });
+    await fireOnView('map-view', 'longPress', { lat: 59.3, lon: 14.5 });
+    await pressViews('new-project-here');
+    await enterText('project-name', 'Home ridge');
+    await pressViews('save-project');
+    expect(within(screen.getByTestId('project-sheet')).getByText('Home ridge')).toBeTruthy();
+  });
+
+  test('a discarded project opens no sheet', async () => {
+    await renderApplication();
+    await fireOnView('map-view', 'longPress', { lat: 59.3, lon: 14.5 });
+    await pressViews('new-project-here', 'back-button', 'dialog-confirm');
+    expect(screen.queryByTestId('project-sheet')).toBeNull();
   });
 });
 
@@ -129,7 +171,7 @@ describe('startup', () => {
       ownProjects: [RIDGE_PROJECT],
     });
     await app.setDeviceState({ database: 'available' });
-    await press(screen.getByText('Try again'));
+    await pressText('Try again');
     await advanceTime(1000);
     expect(screen.getByText('Ridge test')).toBeTruthy();
   });
@@ -141,7 +183,7 @@ describe('startup', () => {
     });
     await renderApplication({ services: { map: { MapView } } });
     MapView.mockImplementation(() => null);
-    await press(screen.getByText('Try again'));
+    await pressText('Try again');
     consoleError.mockRestore();
     expect(screen.getByLabelText('Search projects')).toBeTruthy();
   });

@@ -88,7 +88,10 @@ export const scenarios: Scenario[] = [
     name: 'long-press',
     async prepare(app: AppSession): Promise<void> {
       await waitForCards(app);
-      await longPress(app.page, await getMapPoint(app.page, { lat: 59.3, lon: 14.35 }));
+      await longPress(
+        app.page,
+        await getMapPoint(app.page, getDestination(DEFAULT_POSITION, 300, 5000)),
+      );
       await app.page.getByTestId('new-project-here').waitFor();
     },
   },

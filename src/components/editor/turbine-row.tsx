@@ -39,7 +39,8 @@ export const TurbineRow = memo(function TurbineRow({
     hub: formatHeight(turbine.hubHeightM),
     rotor: formatHeight(turbine.rotorDiameterM),
   });
-  const title = `${tip} · ${direction}`;
+  // Non-breaking spaces make a long title wrap before the distance, not within it.
+  const title = `${tip} · ${direction.replaceAll(' ', '\u00a0')}`;
   const caption = isSizeAssumed(turbine) ? `${size} · ${t('editor.assumed')}` : size;
   const correction = isValid ? [] : [t('editor.needsCorrection')];
 

@@ -24,6 +24,7 @@ import { ProjectChoiceSheet } from './project-choice-sheet';
 import { ProjectMap } from './project-map';
 import { ProjectSearch } from './project-search';
 import { StatusFilterSheet } from './status-filter-sheet';
+import { useEditedProject } from './use-edited-project';
 import { useLinkedProject } from './use-linked-project';
 import { useMapAvailability } from './use-map-availability';
 import { useMapCamera } from './use-map-camera';
@@ -45,7 +46,7 @@ export function MapTab(): ReactElement {
   const { selectedProjectId, setSelectedProjectId, region } = useMapSelection();
   const hasMap = useServices().map !== null;
   const projects = useMapProjects();
-  const { mapRef, initialCamera, showProject, recenter } = useMapCamera();
+  const { mapRef, initialCamera, showProject, recenter } = useMapCamera(projects);
   const { isMapIncomplete, reportLoadError } = useMapAvailability();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const [cardsHeightPx, setCardsHeightPx] = useState(0);
@@ -63,6 +64,7 @@ export function MapTab(): ReactElement {
   }
 
   useLinkedProject(projects.allProjects, selectProject);
+  useEditedProject(projects.allProjects, selectProject);
 
   return (
     <View className="flex-1 bg-background">

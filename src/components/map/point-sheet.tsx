@@ -24,7 +24,7 @@ export function PointSheet({ position, viewableProject, onClose }: PointSheetPro
   const formatter = useFormatter();
   const openRoute = (route: Href): void => {
     onClose();
-    router.push(route);
+    router.navigate(route);
   };
 
   return (

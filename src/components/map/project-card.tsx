@@ -10,7 +10,7 @@ import type { ProjectSummary } from '~/lib/projects/project';
 
 import { StatusTag } from './status-tag';
 
-export const CARD_CLASSES = `${PANEL_CLASSES} w-[236px] gap-1 px-3.5 py-3 active:bg-surface-muted`;
+export const CARD_CLASSES = `${PANEL_CLASSES} w-[256px] gap-1 px-3.5 py-3 active:bg-surface-muted`;
 
 interface ProjectCardProps {
   project: ProjectSummary;

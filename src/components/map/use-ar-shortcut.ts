@@ -27,7 +27,7 @@ export function useArShortcut(): ArShortcut {
   const openProject = useEffectEvent(() => {
     const project = selectedProject ?? nearestProjects[0]?.project;
     setState(project ? 'idle' : 'noProject');
-    if (project) router.push(getArRoute({ projectId: project.id }));
+    if (project) router.navigate(getArRoute({ projectId: project.id }));
   });
   useEffect(() => {
     if (state !== 'waiting') return;

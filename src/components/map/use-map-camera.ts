@@ -6,15 +6,15 @@ import { useUserLocation } from '~/components/location/use-user-position';
 import { useTabBarInset } from '~/components/navigation/use-tab-bar-inset';
 import { PROJECT_SHEET_HEIGHT_FRACTION } from '~/components/project-sheet/project-sheet';
 import { findNearest } from '~/lib/geo/great-circle';
-import { createFittingCamera } from '~/lib/map/map-camera';
+import { createFittingCamera, getSurroundingsRadiusM } from '~/lib/map/map-camera';
 import type { ProjectSummary } from '~/lib/projects/project';
 import type { MapCamera, MapViewHandle } from '~/services/map';
 
 import { TOOLBAR_HEIGHT_PX } from './map-toolbar';
+import type { MapProjects } from './use-map-projects';
 
 const MARGIN_PX = 36;
-const CARD_ROW_HEIGHT_PX = 120;
-const SURROUNDINGS_RADIUS_M = 30_000;
+const CARD_ROW_HEIGHT_PX = 144;
 
 /** A user this near a selected project is kept in view with it. */
 const MAX_FRAMED_USER_DISTANCE_M = 8000;
@@ -28,7 +28,7 @@ interface MapCameraControls {
   recenter: () => void;
 }
 
-export function useMapCamera(): MapCameraControls {
+export function useMapCamera({ nearestProjects, isLoading }: MapProjects): MapCameraControls {
   const { position, enableLocation } = useUserLocation();
   const windowHeight = useWindowDimensions().height;
   const top = useSafeAreaInsets().top + TOOLBAR_HEIGHT_PX + MARGIN_PX;
@@ -41,10 +41,11 @@ export function useMapCamera(): MapCameraControls {
   const mapRef = useRef<MapViewHandle>(null);
   // The first position moves the map to the user, unless a project has been chosen by then.
   const isAwaitingPositionRef = useRef(true);
-  const userCamera = position && createFittingCamera([position], padding, SURROUNDINGS_RADIUS_M);
+  const radiusM = getSurroundingsRadiusM(nearestProjects[0]?.distanceM);
+  const userCamera = position && createFittingCamera([position], padding, radiusM);
 
   useEffect(() => {
-    if (!userCamera || !isAwaitingPositionRef.current) return;
+    if (!userCamera || isLoading || !isAwaitingPositionRef.current) return;
     isAwaitingPositionRef.current = false;
     mapRef.current?.moveCamera(userCamera);
   });

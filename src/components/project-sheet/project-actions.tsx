@@ -34,14 +34,14 @@ export function ProjectActions({ project, mapCenter }: ProjectActionsProps): Rea
       <RaisedButton
         label={t('common.viewInAr')}
         icon={Scan}
-        onPress={() => router.push(getArRoute({ projectId }))}
+        onPress={() => router.navigate(getArRoute({ projectId }))}
         testID="sheet-view-in-ar"
       />
       <RaisedButton
         label={t('common.drawnView')}
         icon={MountainSnow}
         variant="secondary"
-        onPress={() => router.push(getViewpointRoute({ projectId }))}
+        onPress={() => router.navigate(getViewpointRoute({ projectId }))}
         testID="sheet-viewpoint"
       />
       {project.source === 'public' ? (
@@ -52,7 +52,7 @@ export function ProjectActions({ project, mapCenter }: ProjectActionsProps): Rea
             label={t('map.sheet.alternatives')}
             icon={Columns2}
             variant="secondary"
-            onPress={() => router.push(getCompareRoute({ projectId }))}
+            onPress={() => router.navigate(getCompareRoute({ projectId }))}
             className="grow"
             testID="sheet-alternatives"
           />
@@ -60,7 +60,7 @@ export function ProjectActions({ project, mapCenter }: ProjectActionsProps): Rea
             label={t('map.sheet.edit')}
             icon={Pencil}
             variant="secondary"
-            onPress={() => router.push(getEditorRoute(projectId))}
+            onPress={() => router.navigate(getEditorRoute(projectId))}
             className="grow"
             testID="sheet-edit"
           />

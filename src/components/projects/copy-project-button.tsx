@@ -20,17 +20,12 @@ interface CopyProjectButtonProps {
   project: Project;
   /** The user's position, else the map's centre. An oversized project keeps the turbines near it. */
   referencePosition: Position;
-  /** Called with the stored copy's id, before the editor opens it. */
-  onCopied?: (copyId: string) => void;
-  className?: string;
 }
 
 /** Stores an own copy of a public project and opens it in the editor. */
 export function CopyProjectButton({
   project,
   referencePosition,
-  onCopied,
-  className,
 }: CopyProjectButtonProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
@@ -53,12 +48,11 @@ export function CopyProjectButton({
     });
     if (!(await runWrite((database) => saveOwnProject(database, copy)))) return;
     setCopiedProjectId(project.id);
-    onCopied?.(copy.id);
     router.navigate(getEditorRoute(copy.id));
   }
 
   return (
-    <View className={className} style={{ gap: 8 }}>
+    <View className="gap-2">
       <RaisedButton
         label={t('projects.copy')}
         icon={Copy}

@@ -5,6 +5,15 @@ import type { EdgeInsets, MapCamera } from '~/services/map';
 /** Keeps a single turbine from filling the map at the highest zoom level. */
 const MIN_RADIUS_M = 1200;
 
+const MIN_SURROUNDINGS_RADIUS_M = 8000;
+const MAX_SURROUNDINGS_RADIUS_M = 60_000;
+
+/** Returns the radius around the user that has the nearest project, if any, well inside it. */
+export function getSurroundingsRadiusM(nearestDistanceM = 0): number {
+  const radiusM = Math.max(1.5 * nearestDistanceM, MIN_SURROUNDINGS_RADIUS_M);
+  return Math.min(radiusM, MAX_SURROUNDINGS_RADIUS_M);
+}
+
 export function createPadding(paddingPx: number): EdgeInsets {
   return { top: paddingPx, right: paddingPx, bottom: paddingPx, left: paddingPx };
 }

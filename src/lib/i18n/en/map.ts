@@ -12,7 +12,7 @@ export const map = {
     overline: 'Public projects',
     title: 'Filter by status',
     legend:
-      'Filled markers are planned or permitted. Hollow ones are built, rejected or unknown. Your own projects are blue.',
+      'Filled markers are planned or permitted projects, and a number counts them. Rings are built, rejected or unknown. Your own projects are blue.',
   },
   search: {
     open: 'Search projects',
@@ -71,6 +71,7 @@ export const map = {
     unpositioned_other:
       '{{count}} more turbines are registered without a position, and are not drawn',
     noTurbines: 'This alternative has no turbines yet. Edit the project to place one.',
+    shownAlternative: 'Showing “{{name}}”, one of {{alternativeCount}} alternatives',
     alternatives: 'Alternatives',
     edit: 'Edit',
     sameArea: 'In the same area',

@@ -5,7 +5,7 @@ export const projects: Translation<'projects'> = {
   newProject: 'Nytt projekt',
   importLayout: 'Importera en layout',
   emptyTitle: 'Planera en egen layout',
-  empty: 'Inga projekt ännu – håll fingret på kartan för att placera ett verk.',
+  empty: 'Inga projekt ännu – tryck länge på kartan för att placera ett verk.',
   openMap: 'Öppna kartan',
   distanceAway: '{{distance}} bort',
   editedToday: 'ändrat i dag',
