@@ -38,7 +38,7 @@ export const deviceStateSchema = z.object({
   motion: z.enum(['available', 'silent', 'missing']),
   camera: z.enum(['available', 'starting', 'failing', 'photoFailing']),
   map: z.enum(['available', 'failing', 'noToken']),
-  database: z.enum(['available', 'openFailing', 'readFailing', 'writeFailing']),
+  database: z.enum(['available', 'openFailing', 'readPending', 'readFailing', 'writeFailing']),
   photoLibrary: z.enum(['available', 'failing']),
   shareSheet: z.enum(['available', 'failing']),
   isOnline: z.boolean(),

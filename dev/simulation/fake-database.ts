@@ -25,10 +25,12 @@ export async function openFakeDatabase(
     close: () => connection.close(),
     async execute<Row>(sql: string, parameters: readonly SqlValue[]) {
       const isWrite = WRITE_PATTERN.test(sql);
+      const isRead = /^\s*select/i.test(sql);
       const { database } = device.getState();
       if (isWrite && database === 'writeFailing')
         throw new Error('Simulated failure: database or disk is full');
-      if (/^\s*select/i.test(sql) && database === 'readFailing')
+      if (isRead && database === 'readPending') await new Promise(() => {});
+      if (isRead && database === 'readFailing')
         throw new Error('Simulated failure: disk I/O error');
 
       const rows = await connection.execute<Row>(sql, parameters);

@@ -58,6 +58,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'loading',
+    ...ridge,
+    state: { database: 'readPending' },
+    prepare: (app) => app.getByLabel('common.loading').first().waitFor(),
+  },
+  {
+    name: 'load-failed',
+    ...ridge,
+    state: { database: 'readFailing' },
+    prepare: (app) => app.getByText('common.loadFailed.title').waitFor(),
+  },
+  {
     name: 'missing',
     path: '/editor?projectId=deleted',
     prepare: (app) => app.getByText('common.projectMissing.title').waitFor(),

@@ -38,6 +38,12 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'loading',
+    path: '/projects',
+    state: { database: 'readPending' },
+    prepare: (app) => app.getByLabel('common.loading').first().waitFor(),
+  },
+  {
     name: 'load-failed',
     path: '/projects',
     state: { database: 'readFailing' },
