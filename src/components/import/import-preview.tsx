@@ -21,7 +21,8 @@ import { IMPORT_LIMITS } from '~/lib/turbine-layouts/layout-error';
 import { countTurbines, findLayoutBlocker } from '~/lib/turbine-layouts/review-layout';
 
 import { ColumnSection } from './column-section';
-import { LayoutOverview, LayoutWarnings } from './layout-overview';
+import { LayoutOverview } from './layout-overview';
+import { LayoutWarnings } from './layout-warnings';
 import { OptionRow } from './option-sheet';
 import { RejectedRowSection, TitleRowSection, TurbineRowSection } from './row-sections';
 import { useLayoutPreview } from './use-layout-preview';

@@ -4,14 +4,12 @@ import { View } from 'react-native';
 
 import { ThemedMap } from '~/components/map/themed-map';
 import { Figure } from '~/components/ui/figure';
-import { Notice } from '~/components/ui/notice';
 import { Panel } from '~/components/ui/panel';
 import { Typography } from '~/components/ui/typography';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import { createFittingCamera, createPadding } from '~/lib/map/map-camera';
 import { getMaxTipHeightM } from '~/lib/projects/project';
-import type { ImportedTurbine, Layout } from '~/lib/turbine-layouts/layout';
-import { formatRowRanges, listLayoutWarnings } from '~/lib/turbine-layouts/review-layout';
+import type { ImportedTurbine } from '~/lib/turbine-layouts/layout';
 import type { MapMarker, MapViewHandle } from '~/services/map';
 import { useServices } from '~/services/services';
 import { usePalette } from '~/theme/theme-provider';
@@ -94,21 +92,5 @@ export function LayoutOverview({ turbines, rejectedCount }: LayoutOverviewProps)
         />
       </View>
     </Panel>
-  );
-}
-
-export function LayoutWarnings({ layout }: { layout: Layout }): ReactElement {
-  const { t } = useTranslation();
-  const warnings = useMemo(() => listLayoutWarnings(layout), [layout]);
-  return (
-    <>
-      {warnings.map(({ code, rowNumbers }) => {
-        const rows = t('files.preview.rows', {
-          count: rowNumbers.length,
-          ranges: formatRowRanges(rowNumbers),
-        });
-        return <Notice key={code} tone="warning" message={t(`files.warnings.${code}`, { rows })} />;
-      })}
-    </>
   );
 }
