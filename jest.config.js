@@ -51,6 +51,9 @@ module.exports = {
         ...sharedConfig.moduleNameMapper,
         // The entry that Metro uses. The CommonJS build's worklets capture all of react-native.
         '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+        // Likewise. The worklets plugin does not recognize the CommonJS build's gesture callbacks.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
