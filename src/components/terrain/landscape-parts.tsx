@@ -49,7 +49,10 @@ export function Backdrop({ viewport, hasTerrain }: BackdropProps): ReactElement 
       {hasTerrain ? (
         <View style={[groundStyle, { backgroundColor: RIDGE_COLORS[0], marginTop: 2 }]} />
       ) : (
-        <LinearGradient colors={PLAIN_COLORS} locations={[0, 0.1]} style={groundStyle} />
+        <View style={[groundStyle, { backgroundColor: PLAIN_COLORS[1] }]}>
+          {/* iOS draws a gradient into a bitmap of its size, so it must not grow with the zoom. */}
+          <LinearGradient colors={PLAIN_COLORS} style={{ height: viewport.height / 4 }} />
+        </View>
       )}
     </>
   );
