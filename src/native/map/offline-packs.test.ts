@@ -2,27 +2,39 @@ import { offlineManager } from '@rnmapbox/maps';
 
 import { downloadOfflinePack, listOfflinePacks } from './offline-packs';
 
+let mockStoredCounts;
+
 jest.mock('@rnmapbox/maps', () => {
   const packsByName = new Map();
   return {
-    OfflinePackDownloadState: { Complete: 'complete' },
     offlineManager: {
       // Like the library, it resolves when the download starts and knows the pack only then.
       createPack: jest.fn(async ({ name, metadata }) => {
         if (packsByName.has(name))
           throw new Error(`Offline pack with name ${name} already exists.`);
         await new Promise((resolve) => setTimeout(resolve, 10));
-        const status = async () => ({ state: 'complete', completedResourceSize: 4096 });
+        const status = async () => ({ ...mockStoredCounts, completedResourceSize: 4096 });
         packsByName.set(name, { name, metadata, status });
       }),
       deletePack: async (name) => void packsByName.delete(name),
+      getPack: async (name) => packsByName.get(name),
       getPacks: async () => [...packsByName.values()],
       unsubscribe: jest.fn(),
     },
   };
 });
 
-const emitProgress = (status) => offlineManager.createPack.mock.lastCall[1]({}, status);
+function storeCounts(completedResourceCount, requiredResourceCount) {
+  mockStoredCounts = { completedResourceCount, requiredResourceCount };
+}
+
+function emitProgress(completedCount, requiredCount) {
+  storeCounts(completedCount, requiredCount);
+  // Both native modules report equal counts as complete.
+  const state = completedCount === requiredCount ? 'complete' : 'active';
+  offlineManager.createPack.mock.lastCall[1]({}, { state, ...mockStoredCounts });
+}
+
 const emitError = (message) => offlineManager.createPack.mock.lastCall[2]({}, { message });
 
 async function startDownload(elapsedMs = 10) {
@@ -45,12 +57,13 @@ async function startDownload(elapsedMs = 10) {
 
 async function completeDownload() {
   const { outcome } = await startDownload();
-  emitProgress({ state: 'complete', percentage: 100 });
+  emitProgress(50, 50);
   return outcome;
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  storeCounts(0, 0);
   await offlineManager.deletePack('pack');
 });
 
@@ -64,9 +77,31 @@ test('passes both zooms, and the north-east corner first', async () => {
 
 test('reports progress as a fraction', async () => {
   const { onProgress } = await startDownload();
-  emitProgress({ state: 'active', percentage: NaN });
-  emitProgress({ state: 'active', percentage: 40 });
+  emitProgress(0, 0);
+  emitProgress(20, 50);
   expect(onProgress.mock.calls).toEqual([[0], [0.4]]);
+});
+
+test('0 of 0 resources is not a complete download', async () => {
+  const { outcome } = await startDownload();
+  emitProgress(0, 0);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(await outcome).toMatch('no progress');
+});
+
+test('a download completes without its last event', async () => {
+  const { outcome } = await startDownload();
+  storeCounts(50, 50);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(await outcome).toBe('complete');
+});
+
+test('a slow download does not time out while it progresses', async () => {
+  const { outcome } = await startDownload(50_000);
+  emitProgress(1, 50);
+  await jest.advanceTimersByTimeAsync(50_000);
+  emitProgress(50, 50);
+  expect(await outcome).toBe('complete');
 });
 
 test('lists a downloaded pack with its title and size', async () => {

@@ -1,4 +1,4 @@
-import { offlineManager, OfflinePackDownloadState } from '@rnmapbox/maps';
+import { offlineManager } from '@rnmapbox/maps';
 
 import type { OfflinePack, OfflinePackRequest } from '~/services/map';
 
@@ -9,8 +9,23 @@ import { STYLE_URLS, toCorners } from './mapbox-values';
 const MIN_ZOOM = 6;
 const MAX_ZOOM = 14;
 
-/** Without a network the SDK waits for one, and reports neither progress nor an error. */
-const PROGRESS_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 2000;
+
+/**
+ * Without a network the SDK waits for one, and reports neither progress nor an error. Counting
+ * polls instead of time leaves out the time for which the app was suspended.
+ */
+const MAX_IDLE_POLL_COUNT = 30;
+
+interface PackStatus {
+  completedResourceCount: number;
+  requiredResourceCount: number;
+}
+
+/** The library's own state is `Complete` also for 0 of 0, before the SDK has listed the tiles. */
+function isPackComplete({ completedResourceCount, requiredResourceCount }: PackStatus): boolean {
+  return requiredResourceCount > 0 && completedResourceCount >= requiredResourceCount;
+}
 
 /** Removing a tile region also cancels its download. A missing pack is not an error. */
 export function deleteOfflinePack(name: string): Promise<void> {
@@ -24,38 +39,56 @@ export async function downloadOfflinePack(request: OfflinePackRequest): Promise<
   if (signal.aborted) throw abortError;
   await deleteOfflinePack(name);
 
-  let creation: Promise<void> | undefined;
-  let progressTimer: ReturnType<typeof setTimeout> | undefined;
+  let creation: ReturnType<typeof offlineManager.getPack> | undefined;
+  let pollTimer: ReturnType<typeof setInterval> | undefined;
+  let isSettled = false;
 
-  // `createPack` resolves when the download starts. Only its listeners report the outcome.
   const completion = new Promise<void>((resolve, reject) => {
-    function restartProgressTimer(): void {
-      clearTimeout(progressTimer);
-      const error = new Error(`Pack ${name} made no progress for ${PROGRESS_TIMEOUT_MS} ms`);
-      progressTimer = setTimeout(() => reject(error), PROGRESS_TIMEOUT_MS);
+    let completedCount = 0;
+    let idlePollCount = 0;
+
+    function handleStatus(status: PackStatus | undefined): void {
+      if (isSettled || !status || status.completedResourceCount < completedCount) return;
+      if (status.completedResourceCount > completedCount) idlePollCount = 0;
+      completedCount = status.completedResourceCount;
+      onProgress(completedCount / (status.requiredResourceCount || 1));
+      if (isPackComplete(status)) resolve();
+    }
+
+    // Events alone can miss the end: the library drops those that precede the result of
+    // `createPack`, and all that follow the first with the state `Complete`.
+    function pollStatus(): void {
+      idlePollCount += 1;
+      if (idlePollCount >= MAX_IDLE_POLL_COUNT) {
+        return reject(new Error(`Pack ${name} made no progress in ${idlePollCount} polls`));
+      }
+      // A failed poll counts as an idle one.
+      creation?.then((pack) => pack?.status()).then(handleStatus, () => {});
     }
 
     if (signal.aborted) return reject(abortError);
     signal.addEventListener('abort', () => reject(abortError));
-    restartProgressTimer();
-    creation = offlineManager.createPack(
-      {
-        name,
-        styleURL: STYLE_URLS[colorScheme],
-        bounds: [ne, sw],
-        minZoom: MIN_ZOOM,
-        maxZoom: MAX_ZOOM,
-        metadata: { title },
-      },
-      (_pack, { state, percentage }) => {
-        restartProgressTimer();
-        // The percentage is NaN until the number of resources is known.
-        onProgress((percentage || 0) / 100);
-        if (state === OfflinePackDownloadState.Complete) resolve();
-      },
-      (_pack, { message }) => reject(new Error(`Pack ${name} failed: ${message}`)),
-    );
+    pollTimer = setInterval(pollStatus, POLL_INTERVAL_MS);
+    // `createPack` resolves when the download starts.
+    creation = offlineManager
+      .createPack(
+        {
+          name,
+          styleURL: STYLE_URLS[colorScheme],
+          bounds: [ne, sw],
+          minZoom: MIN_ZOOM,
+          maxZoom: MAX_ZOOM,
+          metadata: { title },
+        },
+        (_pack, status) => handleStatus(status),
+        (_pack, { message }) => reject(new Error(`Pack ${name} failed: ${message}`)),
+      )
+      .then(() => offlineManager.getPack(name));
     creation.catch(reject);
+  }).finally(() => {
+    isSettled = true;
+    clearInterval(pollTimer);
+    offlineManager.unsubscribe(name);
   });
 
   try {
@@ -65,9 +98,6 @@ export async function downloadOfflinePack(request: OfflinePackRequest): Promise<
     await Promise.allSettled([creation]);
     await deleteOfflinePack(name);
     throw error;
-  } finally {
-    clearTimeout(progressTimer);
-    offlineManager.unsubscribe(name);
   }
 }
 
@@ -81,7 +111,7 @@ export async function listOfflinePacks(): Promise<OfflinePack[]> {
         name: pack.name,
         title: pack.metadata.title ?? pack.name,
         sizeBytes: status?.completedResourceSize ?? 0,
-        isComplete: status?.state === OfflinePackDownloadState.Complete,
+        isComplete: status !== null && isPackComplete(status),
       };
     }),
   );
