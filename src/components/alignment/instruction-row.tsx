@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Typography } from '~/components/ui/typography';
+import { useIosAnnouncement } from '~/components/ui/use-ios-announcement';
 
 interface InstructionRowProps {
   title?: string;
@@ -17,6 +18,7 @@ export function InstructionRow({
   isWarning = false,
   children,
 }: InstructionRowProps): ReactElement {
+  useIosAnnouncement(title ? `${title}. ${body}` : body);
   return (
     <View className="min-h-11 flex-row items-center gap-2">
       <View aria-live="polite" className="flex-1">

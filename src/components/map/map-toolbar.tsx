@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '~/components/ui/round-button';
 import { SegmentedControl } from '~/components/ui/segmented-control';
 import { Typography } from '~/components/ui/typography';
+import { useIosAnnouncement } from '~/components/ui/use-ios-announcement';
 import { useSetting, useUpdateSettings } from '~/lib/settings/use-setting';
 import { usePalette } from '~/theme/theme-provider';
 
@@ -27,6 +28,7 @@ export function MapToolbar({ isOffline, onSearch }: MapToolbarProps): ReactEleme
   const insets = useSafeAreaInsets();
   const mapFilter = useSetting((settings) => settings.mapFilter);
   const updateSettings = useUpdateSettings();
+  useIosAnnouncement(isOffline ? t('map.offline') : undefined);
 
   return (
     <View

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { FailureScreen } from '~/components/startup/failure-screen';
 import { WelcomeScreen } from '~/components/startup/welcome-screen';
+import { SheetProvider } from '~/components/ui/sheet-provider';
 import { useSetting } from '~/lib/settings/use-setting';
 import { usePalette } from '~/theme/theme-provider';
 
@@ -20,14 +20,16 @@ export function RootStack(): ReactElement {
         <FailureScreen cause="render" error={error} onRetry={resetErrorBoundary} />
       )}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack
           screenOptions={{
             headerShown: false,
+            // From iOS 26 a swipe anywhere goes back, which competes with dragging a map or a view.
+            fullScreenGestureEnabled: false,
             contentStyle: { backgroundColor: palette.background },
           }}
         />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </ErrorBoundary>
   );
 }

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { usePalette } from '~/theme/theme-provider';
 
 import { Typography } from './typography';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 const TONES = {
   info: { icon: Info, color: 'text-secondary', classes: '' },
@@ -37,6 +38,7 @@ export function Notice({
   const { icon: toneIcon, color, classes } = TONES[tone];
   const Icon = icon ?? toneIcon;
   const palette = usePalette();
+  useIosAnnouncement(tone === 'info' ? undefined : message);
   return (
     <View
       role={tone === 'info' ? undefined : 'alert'}

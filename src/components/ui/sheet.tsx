@@ -9,13 +9,14 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { INTERFACE_SPRING } from '~/theme/motion';
 import { ThemeProvider, useActiveColorScheme, usePalette } from '~/theme/theme-provider';
 
 import { RoundButton } from './round-button';
+import { useModalSheet } from './sheet-provider';
 import { TitleBlock } from './title-block';
 
 const TITLE_LENGTH_FOR_LARGE_TYPE = 14;
@@ -77,6 +78,9 @@ function PresentedSheet({
     onClose();
     return true;
   });
+  useModalSheet(isModal);
+  // A screen reader's focus does not move to a sheet by itself.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   useEffect(() => {
     const modal = modalRef.current;

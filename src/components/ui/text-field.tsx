@@ -6,6 +6,7 @@ import { MAX_FONT_SCALE } from '~/theme/fonts';
 import { useActiveColorScheme, usePalette } from '~/theme/theme-provider';
 
 import { Typography } from './typography';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -31,6 +32,7 @@ export function TextField({
   const colorScheme = useActiveColorScheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';
+  useIosAnnouncement(errorMessage);
 
   return (
     <View className={clsx('gap-1.5', className)}>
