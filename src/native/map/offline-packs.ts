@@ -17,13 +17,16 @@ const POLL_INTERVAL_MS = 2000;
  */
 const MAX_IDLE_POLL_COUNT = 30;
 
-interface PackStatus {
+interface ResourceCounts {
   completedResourceCount: number;
   requiredResourceCount: number;
 }
 
 /** The library's own state is `Complete` also for 0 of 0, before the SDK has listed the tiles. */
-function isPackComplete({ completedResourceCount, requiredResourceCount }: PackStatus): boolean {
+function isPackComplete({
+  completedResourceCount,
+  requiredResourceCount,
+}: ResourceCounts): boolean {
   return requiredResourceCount > 0 && completedResourceCount >= requiredResourceCount;
 }
 
@@ -47,7 +50,7 @@ export async function downloadOfflinePack(request: OfflinePackRequest): Promise<
     let completedCount = 0;
     let idlePollCount = 0;
 
-    function handleStatus(status: PackStatus | undefined): void {
+    function handleStatus(status: ResourceCounts | undefined): void {
       if (isSettled || !status || status.completedResourceCount < completedCount) return;
       if (status.completedResourceCount > completedCount) idlePollCount = 0;
       completedCount = status.completedResourceCount;
