@@ -5,7 +5,7 @@ import { Keyboard, Pressable, View } from 'react-native';
 
 import { TitledSection } from '~/components/ui/titled-section';
 import { Typography } from '~/components/ui/typography';
-import { getColumnCaution } from '~/lib/turbine-layouts/column-headers';
+import { getColumnCaution } from '~/lib/turbine-layouts/column-cautions';
 import {
   COLUMN_ROLES,
   type ColumnMapping,
@@ -42,7 +42,7 @@ export function ColumnSection({ table, mapping, onRoleChange }: ColumnSectionPro
 
   function renderColumn(_header: string, index: number): ReactElement {
     const role = getColumnRole(mapping, index);
-    const caution = getColumnCaution(table.headers, mapping, index);
+    const caution = getColumnCaution(table, mapping, index);
     const sampleCell = table.rows.find(({ cells }) => cells[index])?.cells[index];
     const color = role ? 'primary' : 'text-muted';
     return (

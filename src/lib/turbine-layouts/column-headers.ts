@@ -1,4 +1,4 @@
-import { type ColumnMapping, type ColumnRole, getColumnRole } from './layout';
+import type { ColumnRole } from './layout';
 
 /** The north and east columns of one position are named in the same style. */
 export interface AxisHeader {
@@ -6,9 +6,8 @@ export interface AxisHeader {
   style: 'geographic' | 'compass' | 'cartesian';
 }
 
-/** Why a column that looks relevant is unused. Its message is at `files.cautions.<code>`. */
-type ColumnCaution =
-  'aboveSeaLevel' | 'otherUnit' | 'unspecifiedHeight' | 'repeatedValue' | 'repeatedAxis';
+/** Why a column that looks like a height was left unused. */
+export type HeaderCaution = 'aboveSeaLevel' | 'otherUnit' | 'unspecifiedHeight';
 
 // Patterns match the output of `normalizeHeader`. "h.{0,3}jd" is "höjd", also as "hoejd" or after
 // a wrong encoding, and shortened names are those of shapefiles and of the public registry.
@@ -81,7 +80,7 @@ export function isAboveSeaLevel(header: string): boolean {
   return ABOVE_SEA_LEVEL.test(normalizeHeader(header));
 }
 
-function getHeaderCaution(header: string): ColumnCaution | null {
+export function getHeaderCaution(header: string): HeaderCaution | null {
   const name = normalizeHeader(header);
   const role = matchValueRole(name);
   if (!role) return UNSPECIFIED_HEIGHT.test(name) ? 'unspecifiedHeight' : null;
@@ -99,30 +98,6 @@ export function getAxisHeader(header: string): AxisHeader | null {
   const name = normalizeHeader(header);
   if (matchValueRole(name) || ABOVE_SEA_LEVEL.test(name)) return null;
   return AXIS_HEADERS.find(([, pattern]) => pattern.test(name))?.[0] ?? null;
-}
-
-function isSameAxisHeader(header: string, otherHeader: string): boolean {
-  const axisHeader = getAxisHeader(header);
-  // Each entry of AXIS_HEADERS is one object, so identity compares both axis and style.
-  return axisHeader !== null && axisHeader === getAxisHeader(otherHeader);
-}
-
-/** Returns what the preview must say about the column at `index`, given the current `mapping`. */
-export function getColumnCaution(
-  headers: string[],
-  mapping: ColumnMapping,
-  index: number,
-): ColumnCaution | null {
-  const header = headers[index] ?? '';
-  const caution = getHeaderCaution(header);
-  if (getColumnRole(mapping, index)) return caution === 'unspecifiedHeight' ? null : caution;
-  if (caution) return caution;
-  const role = getValueRole(header);
-  if (role && mapping[role] !== undefined) return 'repeatedValue';
-  const isRepeatedAxis = [mapping.north, mapping.east].some(
-    (usedIndex) => usedIndex !== undefined && isSameAxisHeader(header, headers[usedIndex] ?? ''),
-  );
-  return isRepeatedAxis ? 'repeatedAxis' : null;
 }
 
 /** Whether `text` can be a turbine table's column name, or a unit below one. */

@@ -1,7 +1,7 @@
 import workerThreads from 'node:worker_threads';
 
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, Zip, ZipPassThrough, zipSync } from 'fflate';
 
 import { createLayoutTable } from '../../../dev/fixture/layout-texts';
 import {
@@ -66,6 +66,30 @@ describe('workbooks', () => {
       }),
     );
     expect(tables.map(({ sheetName }) => sheetName)).toEqual(['A', 'B']);
+  });
+
+  it('ignores the sheets of an embedded workbook in a streamed archive', async () => {
+    const entries = {
+      ...unzipSync(createWorkbook({ Layout: SHEET_ROWS })),
+      'xl/embeddings/other.xlsx': createWorkbook({
+        Other: [
+          ['N', 'E'],
+          [6608997, 505919],
+        ],
+      }),
+    };
+    const chunks = [];
+    const archive = new Zip((_error, chunk) => chunks.push(chunk));
+    for (const [name, content] of Object.entries(entries)) {
+      const entry = new ZipPassThrough(name);
+      archive.add(entry);
+      entry.push(content, true);
+    }
+    archive.end();
+
+    const { tables } = await readSource(new Uint8Array(Buffer.concat(chunks)));
+
+    expect(tables.map(({ sheetName }) => sheetName)).toEqual(['Layout']);
   });
 
   it('reads a sheet of a megabyte without a worker, which Hermes lacks', async () => {

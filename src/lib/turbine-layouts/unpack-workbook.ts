@@ -6,25 +6,22 @@ import { BYTES_PER_MEGABYTE, IMPORT_LIMITS, LayoutError } from './layout-error';
 
 const CHUNK_SIZE_BYTES = 16_384;
 
-function checkUnpackedSize(sizeBytes: number): void {
-  if (sizeBytes > IMPORT_LIMITS.maxUnpackedSizeMb * BYTES_PER_MEGABYTE) {
-    throw new LayoutError('unpackedTooLarge');
-  }
-}
-
-/** Reads only the archive's directory. */
-function checkArchive(bytes: Uint8Array): void {
-  let listedSizeBytes = 0;
-  let isWorkbook = false;
+/** Returns the unpacked size of each XML part. It reads only the archive's directory. */
+function listXmlParts(bytes: Uint8Array): Map<string, number> {
+  const sizesByName = new Map<string, number>();
+  let unpackedSizeBytes = 0;
   unzipSync(bytes, {
     filter({ name, originalSize }) {
-      listedSizeBytes += originalSize;
-      isWorkbook ||= name === 'xl/workbook.xml';
+      unpackedSizeBytes += originalSize;
+      if (/\.(?:xml|rels)$/.test(name)) sizesByName.set(name, originalSize);
       return false;
     },
   });
-  if (!isWorkbook) throw new LayoutError('unsupportedFormat');
-  checkUnpackedSize(listedSizeBytes);
+  if (!sizesByName.has('xl/workbook.xml')) throw new LayoutError('unsupportedFormat');
+  if (unpackedSizeBytes > IMPORT_LIMITS.maxUnpackedSizeMb * BYTES_PER_MEGABYTE) {
+    throw new LayoutError('unpackedTooLarge');
+  }
+  return sizesByName;
 }
 
 /** Can miss a row that spans two chunks, so the count is a lower bound. */
@@ -49,23 +46,27 @@ function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
  * soon as a limit is exceeded.
  */
 export async function unpackWorkbook(bytes: Uint8Array): Promise<Uint8Array> {
-  checkArchive(bytes);
+  const unreadSizesByName = listXmlParts(bytes);
   const outputChunks: Uint8Array[] = [];
   const output = new Zip((error, chunk) => {
     if (error) throw error;
     outputChunks.push(chunk);
   });
-  let unpackedSizeBytes = 0;
   const input = new Unzip((part) => {
-    if (!/\.(?:xml|rels)$/.test(part.name)) return;
+    // The stream can also report the parts of an embedded workbook, so the directory decides.
+    const listedSizeBytes = unreadSizesByName.get(part.name);
+    if (listedSizeBytes === undefined) return;
+    unreadSizesByName.delete(part.name);
     const outputPart = new ZipPassThrough(part.name);
     output.add(outputPart);
+    let sizeBytes = 0;
     let rowCount = 0;
     part.ondata = (error, chunk, isFinal) => {
       if (error) throw error;
-      // The directory of a damaged archive can understate the sizes.
-      unpackedSizeBytes += chunk.length;
-      checkUnpackedSize(unpackedSizeBytes);
+      sizeBytes += chunk.length;
+      if (isFinal ? sizeBytes !== listedSizeBytes : sizeBytes > listedSizeBytes) {
+        throw new LayoutError('damagedWorkbook');
+      }
       if (part.name.startsWith('xl/worksheets/')) rowCount += countFilledRows(chunk);
       if (rowCount > IMPORT_LIMITS.maxRowCount) throw new LayoutError('tooManyRows');
       outputPart.push(chunk, isFinal);

@@ -106,6 +106,9 @@ export const files = {
     aboveSeaLevel: 'A height above sea level is not the turbine’s height.',
     otherUnit: 'Heights must be in metres.',
     unspecifiedHeight: 'The name does not say which height this is.',
+    titleSeaLevel: 'The text above the table mentions sea level. Check that this is above ground.',
+    titleSystem:
+      'The text above the table names another coordinate system. Check that this is SWEREF 99 TM or WGS 84.',
     repeatedValue: 'Another column is read for this value. Check that it is the right one.',
     repeatedAxis:
       'Other coordinates are read. If these are more turbines, give them their own rows.',

@@ -38,9 +38,9 @@ export const files: Translation<'files'> = {
     unpackedTooLarge:
       'Arbetsboken är större än {{maxUnpackedSizeMb}}\u00a0MB uppackad. Spara tabellen över verken i en egen fil.',
     tooManyRows:
-      'Här finns mer än {{maxRowCount}} rader. Ett alternativ rymmer högst {{maxTurbineCount}} verk, så behåll bara ditt projekts.',
+      'Här finns fler än {{maxRowCount}} rader. Ett alternativ rymmer högst {{maxTurbineCount}} verk, så behåll bara ditt projekts.',
     tooManyColumns:
-      'Här finns mer än {{maxColumnCount}} kolumner. Behåll bara koordinater och höjder.',
+      'Här finns fler än {{maxColumnCount}} kolumner. Behåll bara koordinater och höjder.',
     unsupportedFormat:
       'Den här filtypen kan inte läsas. Spara som xlsx, CSV eller GeoJSON, eller kopiera tabellen och klistra in den.',
     legacyWorkbook:
@@ -53,7 +53,7 @@ export const files: Translation<'files'> = {
     notGeoJson:
       'JSON-filen har inga GeoJSON-punkter. Exportera verken som ett punktlager i GeoJSON.',
     unsupportedCrs:
-      'Koordinatsystemet {{detail}} stöds inte, liksom RT 90 och lokala SWEREF-zoner. Exportera i SWEREF 99 TM (EPSG:3006) eller WGS 84.',
+      'Koordinatsystemet {{detail}} stöds inte, och inte heller RT 90 eller lokala SWEREF-zoner. Exportera i SWEREF 99 TM (EPSG:3006) eller WGS 84.',
     newerVersion:
       'Filen kommer från en nyare version av Vindsikt. Uppdatera appen för att importera den.',
     damagedProject:
@@ -112,6 +112,10 @@ export const files: Translation<'files'> = {
     aboveSeaLevel: 'Höjd över havet är inte verkets höjd.',
     otherUnit: 'Höjder måste anges i meter.',
     unspecifiedHeight: 'Namnet säger inte vilken höjd det är.',
+    titleSeaLevel:
+      'Texten ovanför tabellen nämner höjd över havet. Kontrollera att det här är över mark.',
+    titleSystem:
+      'Texten ovanför tabellen anger ett annat koordinatsystem. Kontrollera att det här är SWEREF 99 TM eller WGS 84.',
     repeatedValue: 'En annan kolumn läses för det här värdet. Kontrollera att det är rätt kolumn.',
     repeatedAxis: 'Andra koordinater läses. Om det här är fler verk, ge dem egna rader.',
   },
