@@ -38,12 +38,12 @@ interface BottomControlsProps {
  */
 export function BottomControls(props: BottomControlsProps): ReactElement {
   const { scene, snapshot } = props;
-  const hasTurbines = scene !== null && scene.turbines.length > 0;
+  const showsNotices = scene !== null && scene.turbines.length > 0 && snapshot.status === 'idle';
   return (
     <>
       <SnapshotMessage snapshot={snapshot} />
-      {hasTurbines && snapshot.status === 'idle' && props.message}
-      {hasTurbines && <SceneNotices scene={scene} />}
+      {showsNotices && props.message}
+      {showsNotices && <SceneNotices scene={scene} />}
       {props.extraRow}
       {scene && (
         <AlternativeSwitcher

@@ -14,8 +14,8 @@ export const alignment: Translation<'alignment'> = {
   },
   stale: {
     title: 'Stämmer inriktningen?',
-    restart: 'Kameran har varit stängd, så kompassen kan ha ändrats. Inriktningen är pausad.',
-    move: 'Du har flyttat dig, så kompassen kan ha ändrats. Inriktningen är pausad.',
+    restart: 'Den pausades när kameran stängdes av.',
+    move: 'Den är pausad, eftersom du har flyttat dig.',
     keep: 'Behåll',
     realign: 'Rikta in igen',
   },

@@ -8,7 +8,7 @@ export const viewpoint: Translation<'viewpoint'> = {
     pickOnMapHint: 'Tryck på en punkt eller skriv koordinater',
     enterCoordinates: 'Ange koordinater',
     enterCoordinatesHint: 'Latitud och longitud eller SWEREF 99 TM',
-    pickerTitle: 'Titta varifrån?',
+    pickerTitle: 'Var vill du stå?',
     myPosition: 'Min position',
     accuracy: 'Noggrannhet cirka {{distance}}',
     location: {
