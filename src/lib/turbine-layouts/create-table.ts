@@ -75,6 +75,23 @@ function countUsedColumns({ cells }: TableRow): number {
 }
 
 /**
+ * Returns the index of the first row that is the header of another table, whose sizes stand in
+ * other columns, or Infinity. A header that is repeated, as on each page of a PDF, is not one.
+ */
+function findOtherTableIndex(dataRows: TableRow[], headerRows: TableRow[]): number {
+  const describeColumns = ({ cells }: TableRow): string =>
+    JSON.stringify(detectValueColumns(cells));
+  const knownColumns = headerRows.map(describeColumns);
+  const index = dataRows.findIndex(
+    (row) =>
+      row.cells.every((cell) => parseDecimal(cell) === null) &&
+      countKnownHeaders(row) >= 2 &&
+      !knownColumns.includes(describeColumns(row)),
+  );
+  return index < 0 ? Infinity : index;
+}
+
+/**
  * Finds the header among the non-empty `rows`, and detects the columns' roles. A row with cells
  * beyond the header is rejected: an unquoted delimiter has shifted its values.
  */
@@ -91,11 +108,11 @@ export function createTable(rows: TableRow[], sheetName: string | null = null): 
     joinHeaderCells(headerRows, index),
   );
   const maxCellCount = headerRows.at(-1)?.cells.length ?? Infinity;
-  const dataRows = rows
-    .slice(endIndex)
-    .map((row): TableRow =>
-      countUsedColumns(row) > maxCellCount ? { ...row, cause: 'files.causes.cellCount' } : row,
-    );
+  const otherTableIndex = findOtherTableIndex(rows.slice(endIndex), headerRows);
+  const dataRows = rows.slice(endIndex).map((row, index): TableRow => {
+    if (index >= otherTableIndex) return { ...row, cause: 'files.causes.otherTable' };
+    return countUsedColumns(row) > maxCellCount ? { ...row, cause: 'files.causes.cellCount' } : row;
+  });
   return {
     sheetName,
     headers,

@@ -25,7 +25,7 @@ export type ColumnMapping = Partial<Record<ColumnRole, number>>;
 export type RejectionCause =
   | `coordinates.${CoordinateError}`
   | ValidationCode
-  | `files.causes.${'cellCount' | 'summaryRow' | 'notNumber' | 'ambiguousNumber' | 'notPoint' | 'invalidFeature'}`;
+  | `files.causes.${'cellCount' | 'otherTable' | 'summaryRow' | 'notNumber' | 'ambiguousNumber' | 'notPoint' | 'invalidFeature'}`;
 
 export interface TableRow {
   /** As a spreadsheet numbers it: from 1, counting empty rows. For GeoJSON, the feature's number. */

@@ -211,3 +211,24 @@ it('accounts for every row of a random table, with finite values only', () => {
   );
   expect(turbineCount).toBeGreaterThan(50);
 });
+
+describe('a second header', () => {
+  const firstTable = ['N;E;Navhöjd;Rotordiameter', '6610529;505172;166;162'];
+
+  it('with other columns rejects the rows below it', () => {
+    const layout = readTextLayout(
+      ...firstTable,
+      'N;E;Rotordiameter;Navhöjd',
+      '6608997;505919;175;179',
+    );
+    expect(layout.rejectedRows).toMatchObject([
+      { rowNumber: 3, cause: 'files.causes.otherTable' },
+      { rowNumber: 4, cause: 'files.causes.otherTable' },
+    ]);
+  });
+
+  it('with the same columns keeps the rows below it', () => {
+    const layout = readTextLayout(...firstTable, firstTable[0], '6608997;505919;179;175');
+    expect(layout.alternatives[0].turbines).toHaveLength(2);
+  });
+});

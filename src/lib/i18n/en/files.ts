@@ -133,6 +133,7 @@ export const files = {
   },
   causes: {
     cellCount: 'The row has more or fewer values than the table has columns.',
+    otherTable: 'This is part of another table, with other columns. Import it separately.',
     summaryRow: 'This is a sum or an average, not a turbine.',
     notNumber: 'A height is not a number in metres.',
     ambiguousNumber:

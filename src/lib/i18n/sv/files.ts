@@ -139,6 +139,7 @@ export const files: Translation<'files'> = {
   },
   causes: {
     cellCount: 'Raden har fler eller färre värden än tabellen har kolumner.',
+    otherTable: 'Det här hör till en annan tabell, med andra kolumner. Importera den för sig.',
     summaryRow: 'Det här är en summa eller ett medelvärde, inte ett verk.',
     notNumber: 'En höjd är inte ett tal i meter.',
     ambiguousNumber: 'Det kan betyda cirka 1 m eller över 1 000 m. Skriv utan tusentalsavgränsare.',
