@@ -1,8 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { useUserPosition } from '~/components/location/use-user-position';
 import { getViewpointRoute, type ViewParameters } from '~/components/navigation/routes';
 import { useSnapshot } from '~/components/snapshot/use-snapshot';
+import { useTerrainArea } from '~/components/terrain/use-terrain-area';
 import { createAlignmentStore } from '~/lib/alignment/alignment-store';
 import { getAlternative, type Project } from '~/lib/projects/project';
 import { useIsForeground } from '~/services/use-system-state';
@@ -31,6 +33,8 @@ export function ProjectArView({ project, parameters }: ProjectArViewProps): Reac
   const [restartCount, setRestartCount] = useState(0);
   const [isCalibrationHintDismissed, setIsCalibrationHintDismissed] = useState(false);
   const alternative = getAlternative(project, alternativeId);
+  // Loading terrain is the slowest step, so it starts from the map's position while AR awaits a fix.
+  useTerrainArea(useUserPosition());
 
   function openDrawnView(): void {
     router.navigate(getViewpointRoute({ ...parameters, alternativeId: alternative.id }));

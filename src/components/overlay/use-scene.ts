@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 
 import { TERRAIN_QUERY_OPTIONS, useTerrainArea } from '~/components/terrain/use-terrain-area';
 import { useDatabase } from '~/lib/database/use-database';
-import { getDistanceM } from '~/lib/geo/great-circle';
 import type { Eye } from '~/lib/projection/placement';
 import type { Alternative, Project } from '~/lib/projects/project';
 import { addNearbyTurbines, buildScene } from '~/lib/scene/build-scene';
@@ -12,9 +11,7 @@ import { createEye } from '~/lib/scene/place-turbine';
 import type { Scene, SceneObserver, SceneTurbine } from '~/lib/scene/scene';
 import { useSetting } from '~/lib/settings/use-setting';
 import type { TerrainArea } from '~/lib/terrain/terrain-area';
-
-/** Turbines placed from this near stay on screen while they are placed anew, as during a walk. */
-const MAX_PLACEHOLDER_DISTANCE_M = 50;
+import { canServeAsPlaceholder } from '~/lib/terrain/stable-position';
 
 interface SceneOptions {
   project: Project | null;
@@ -45,9 +42,7 @@ export function useNearbyTurbines(
         })
       : skipToken,
     placeholderData: (previous) =>
-      previous && eye && getDistanceM(previous.eye, eye) < MAX_PLACEHOLDER_DISTANCE_M
-        ? previous
-        : undefined,
+      previous && eye && canServeAsPlaceholder(previous.eye, eye) ? previous : undefined,
   });
   return data?.turbines ?? null;
 }

@@ -1,17 +1,13 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { getDistanceM } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
 import { useSetting } from '~/lib/settings/use-setting';
 import { computeHorizonProfile, type HorizonProfile } from '~/lib/terrain/horizon-profile';
-import type { MeasuredPosition } from '~/lib/terrain/stable-position';
+import { canServeAsPlaceholder, type MeasuredPosition } from '~/lib/terrain/stable-position';
 import type { TerrainObserver } from '~/lib/terrain/terrain-ray';
 
 import { useStablePosition } from './use-stable-position';
 import { TERRAIN_QUERY_OPTIONS, useTerrainArea } from './use-terrain-area';
-
-/** A profile from this near stays on screen while the next one is computed, as during a walk. */
-const MAX_PLACEHOLDER_DISTANCE_M = 50;
 
 export interface HorizonProfileState {
   /** Null while loading, without a position, and where the observer has no terrain. */
@@ -46,7 +42,7 @@ export function useHorizonProfile(measuredPosition: MeasuredPosition | null): Ho
           })
         : skipToken,
     placeholderData: (previous) =>
-      previous && observer && getDistanceM(previous.observer, observer) < MAX_PLACEHOLDER_DISTANCE_M
+      previous && observer && canServeAsPlaceholder(previous.observer, observer)
         ? previous
         : undefined,
   });

@@ -14,3 +14,10 @@ export function hasMoved(previous: Position, next: MeasuredPosition): boolean {
   const accuracyM = next.accuracyM === null ? ASSUMED_ACCURACY_M : (next.accuracyM ?? 0);
   return distanceM > 0 && distanceM >= accuracyM;
 }
+
+const MAX_PLACEHOLDER_DISTANCE_M = 50;
+
+/** Whether a result computed at `previous` may stay on screen while the one for `next` is computed. */
+export function canServeAsPlaceholder(previous: Position, next: Position): boolean {
+  return getDistanceM(previous, next) < MAX_PLACEHOLDER_DISTANCE_M;
+}
