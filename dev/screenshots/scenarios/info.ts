@@ -6,6 +6,7 @@ import type { Scenario } from '../scenario';
 type TextKey = Parameters<AppSession['getByText']>[0];
 
 const INFO = { path: '/info' };
+const SHEET_OPENING_DURATION_MS = 1500;
 const RIDGE_SHEET = { path: '/?projectId=ridge', ownProjects: [RIDGE_PROJECT] };
 
 function scrollToSection(key: TextKey): Scenario['prepare'] {
@@ -21,8 +22,15 @@ function refreshFrom(snapshotScenario: SnapshotScenario, testId: string): Scenar
   };
 }
 
+/** Scrolling to the button while the sheet is still opening would displace the whole sheet. */
+async function startPackDownload({ page }: AppSession): Promise<void> {
+  await page.getByTestId('project-sheet').waitFor();
+  await page.waitForTimeout(SHEET_OPENING_DURATION_MS);
+  await page.getByTestId('offline-map-button').click();
+}
+
 async function saveOfflineMap(app: AppSession): Promise<void> {
-  await app.page.getByTestId('offline-map-button').click();
+  await startPackDownload(app);
   await app.page.getByTestId('offline-map-saved').scrollIntoViewIfNeeded();
 }
 
@@ -73,7 +81,7 @@ export const scenarios: Scenario[] = [
     name: 'pack-downloading',
     ...RIDGE_SHEET,
     async prepare(app: AppSession): Promise<void> {
-      await app.page.getByTestId('offline-map-button').click();
+      await startPackDownload(app);
       await app.getByRole('button', 'info.offlineMaps.cancel').waitFor();
     },
   },
@@ -82,7 +90,7 @@ export const scenarios: Scenario[] = [
     ...RIDGE_SHEET,
     state: { map: 'failing' },
     async prepare(app: AppSession): Promise<void> {
-      await app.page.getByTestId('offline-map-button').click();
+      await startPackDownload(app);
       await app.page.getByTestId('offline-map-error').scrollIntoViewIfNeeded();
     },
   },

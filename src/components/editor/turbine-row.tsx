@@ -11,6 +11,7 @@ import { Typography } from '~/components/ui/typography';
 import { isTurbineValid } from '~/lib/editor/invalid-turbines';
 import { getBearingDeg, getDistanceM } from '~/lib/geo/great-circle';
 import { UNKNOWN_VALUE } from '~/lib/i18n/formatter';
+import { preventLineBreaks } from '~/lib/i18n/prevent-line-breaks';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import { getAlternative, getTipHeightM, isSizeAssumed } from '~/lib/projects/project';
 import { usePalette } from '~/theme/theme-provider';
@@ -39,8 +40,7 @@ export const TurbineRow = memo(function TurbineRow({
     hub: formatHeight(turbine.hubHeightM),
     rotor: formatHeight(turbine.rotorDiameterM),
   });
-  // Non-breaking spaces make a long title wrap before the distance, not within it.
-  const title = `${tip} · ${direction.replaceAll(' ', '\u00a0')}`;
+  const title = `${tip} · ${preventLineBreaks(direction)}`;
   const caption = isSizeAssumed(turbine) ? `${size} · ${t('editor.assumed')}` : size;
   const correction = isValid ? [] : [t('editor.needsCorrection')];
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUserPosition } from '~/components/location/use-user-position';
 import { ListRow } from '~/components/ui/list-row';
 import { findNearest } from '~/lib/geo/great-circle';
+import { preventLineBreaks } from '~/lib/i18n/prevent-line-breaks';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import type { ProjectSummary } from '~/lib/projects/project';
 
@@ -23,7 +24,7 @@ export function ProjectRow({ project, onPress }: ProjectRowProps): ReactElement 
   const details = [
     project.municipality,
     t('common.turbineCount', { count: project.turbinePositions.length }),
-    formatter.formatDistance(nearest?.distanceM),
+    preventLineBreaks(formatter.formatDistance(nearest?.distanceM)),
   ];
   return (
     <ListRow

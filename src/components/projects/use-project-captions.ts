@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUserPosition } from '~/components/location/use-user-position';
 import { findNearest } from '~/lib/geo/great-circle';
 import { UNKNOWN_VALUE } from '~/lib/i18n/formatter';
+import { preventLineBreaks } from '~/lib/i18n/prevent-line-breaks';
 import { useFormatter } from '~/lib/i18n/use-formatter';
 import type { ProjectSummary } from '~/lib/projects/project';
 
@@ -35,5 +36,8 @@ export function useProjectCaptions({
   const distance = nearest
     ? t('projects.distanceAway', { distance: formatDistance(nearest.distanceM) })
     : UNKNOWN_VALUE;
-  return [`${turbines} · ${alternatives}`, `${distance} · ${describeLastEdit()}`];
+  return [
+    `${turbines} · ${alternatives}`,
+    `${distance} · ${preventLineBreaks(describeLastEdit())}`,
+  ];
 }

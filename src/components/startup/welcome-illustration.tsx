@@ -10,17 +10,17 @@ const WIDTH = 400;
 const HEIGHT = 360;
 
 const TURBINES = [
-  { base: { x: 48, y: 300 }, pixelsPerMeter: 0.3, rotorAngleDeg: 100, opacity: 0.5 },
-  { base: { x: 352, y: 312 }, pixelsPerMeter: 0.42, rotorAngleDeg: 50, opacity: 0.6 },
-  { base: { x: 122, y: 294 }, pixelsPerMeter: 0.54, rotorAngleDeg: 72, opacity: 0.75 },
-  { base: { x: 264, y: 312 }, pixelsPerMeter: 0.86, rotorAngleDeg: 18, opacity: 1 },
+  { base: { x: 84, y: 296 }, pixelsPerMeter: 0.3, rotorAngleDeg: 100, opacity: 0.5 },
+  { base: { x: 318, y: 314 }, pixelsPerMeter: 0.42, rotorAngleDeg: 50, opacity: 0.6 },
+  { base: { x: 146, y: 296 }, pixelsPerMeter: 0.54, rotorAngleDeg: 72, opacity: 0.75 },
+  { base: { x: 244, y: 310 }, pixelsPerMeter: 0.74, rotorAngleDeg: 18, opacity: 1 },
 ];
 
 /** Turbines on a ridge at dusk. It takes the free height, and is cropped from the top when short. */
 export function WelcomeIllustration(): ReactElement {
   const palette = usePalette();
   return (
-    <View aria-hidden className="min-h-[230px] flex-1">
+    <View aria-hidden className="min-h-[216px] flex-1">
       <Svg
         style={StyleSheet.absoluteFill}
         width="100%"

@@ -23,7 +23,7 @@ export function WelcomeScreen(): ReactElement {
       {/* The button scrolls with the text, so that it follows the whole disclaimer on a small screen. */}
       <ScrollView bounces={false} className="bg-background" contentContainerClassName="grow">
         <WelcomeIllustration />
-        <View className="gap-5 px-5 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View className="-mt-4 gap-4 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
           <View className="gap-1.5">
             <Typography variant="overline" color="primary">
               {t('common.appName')}
@@ -36,7 +36,6 @@ export function WelcomeScreen(): ReactElement {
           <RaisedButton
             label={t('startup.accept')}
             onPress={() => updateSettings({ disclaimerAccepted: true })}
-            className="mt-2"
             testID="accept-disclaimer"
           />
         </View>

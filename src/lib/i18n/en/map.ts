@@ -59,7 +59,7 @@ export const map = {
   sheet: {
     source: { public: 'Public registry', own: 'Own project' },
     appealed: 'Appealed',
-    appealedNote: 'The decision has been appealed and may change.',
+    appealedNote: 'The decision has been appealed and may change',
     turbines: 'Turbines',
     maxTip: 'Max tip',
     nearest: 'Nearest',

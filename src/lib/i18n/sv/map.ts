@@ -62,7 +62,7 @@ export const map: Translation<'map'> = {
   sheet: {
     source: { public: 'Offentligt register', own: 'Eget projekt' },
     appealed: 'Överklagat',
-    appealedNote: 'Beslutet har överklagats och kan ändras.',
+    appealedNote: 'Beslutet har överklagats och kan ändras',
     turbines: 'Verk',
     maxTip: 'Maxhöjd',
     nearest: 'Närmast',
