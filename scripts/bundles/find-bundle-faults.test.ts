@@ -2,7 +2,14 @@ import { findBundleFaults } from './find-bundle-faults';
 
 function createBundle(overrides) {
   const sourcePaths = ['/src/entry.tsx'];
-  return { platform: 'ios', sizeBytes: 1, isHermesBytecode: true, sourcePaths, ...overrides };
+  return {
+    platform: 'ios',
+    sizeBytes: 1,
+    isHermesBytecode: true,
+    hasCompiledStyles: true,
+    sourcePaths,
+    ...overrides,
+  };
 }
 
 test.each([
@@ -28,4 +35,9 @@ test('reports a source map whose paths do not start at the project root', () => 
 test('reports plain JavaScript', () => {
   const bundle = createBundle({ isHermesBytecode: false });
   expect(findBundleFaults(bundle)).toEqual(['The ios bundle is not Hermes bytecode']);
+});
+
+test('reports a bundle without compiled styles', () => {
+  const bundle = createBundle({ hasCompiledStyles: false });
+  expect(findBundleFaults(bundle)).toEqual(['The ios bundle has no compiled styles']);
 });

@@ -11,5 +11,7 @@ export function findBundleFaults(bundle: ExportedBundle): string[] {
   // If the source map's path format changed, the pattern would match nothing and pass silently.
   if (!bundle.sourcePaths.includes(ENTRY_PATH)) faults.push(`has no source ${ENTRY_PATH}`);
   if (!bundle.isHermesBytecode) faults.push('is not Hermes bytecode');
+  // Another Metro process that starts during the export empties NativeWind's cache files.
+  if (!bundle.hasCompiledStyles) faults.push('has no compiled styles');
   return faults.map((fault) => `The ${bundle.platform} bundle ${fault}`);
 }
