@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  // A global lookup is slow in Jest's sandbox, and the terrain code makes millions of these.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
@@ -34,6 +36,8 @@ const reactNativeConfig = { ...sharedConfig, transform: { '\\.mjs$': 'babel-jest
 module.exports = {
   // The first test of a route file also transforms every screen when the cache is cold.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
