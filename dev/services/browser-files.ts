@@ -11,14 +11,19 @@ function toPickedFile(file: File): PickedFile {
   };
 }
 
-function pickFile(): Promise<PickedFile | null> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.onchange = () => resolve(input.files?.[0] ? toPickedFile(input.files[0]) : null);
-    input.oncancel = () => resolve(null);
+async function pickFile(): Promise<PickedFile | null> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.hidden = true;
+  // A detached input can be garbage-collected before it reports the choice.
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.onchange = resolve;
+    input.oncancel = resolve;
     input.click();
   });
+  input.remove();
+  return input.files?.[0] ? toPickedFile(input.files[0]) : null;
 }
 
 /** Shared files are listed in the control panel, from where they can be downloaded. */
