@@ -46,6 +46,7 @@ export const LiveLabel = memo(function LiveLabel({
       orientation.get().rollDeg,
       viewport,
       freeArea,
+      isSelected,
     ),
   );
   const animatedStyle = useAnimatedStyle(

@@ -9,7 +9,7 @@ export const PANEL_COLOR = `${OVERLAY_PALETTE.surface}F0`;
 
 /** Identifies each role in labels, the mini-map and the list. */
 export const ROLE_COLORS: Record<TurbineRole, string> = {
-  viewed: OVERLAY_PALETTE['own-project'],
+  viewed: OVERLAY_PALETTE['text-primary'],
   nearby: OVERLAY_PALETTE.warning,
   built: '#C9A7FF',
 };

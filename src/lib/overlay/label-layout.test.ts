@@ -76,6 +76,22 @@ describe('the controls', () => {
   });
 });
 
+describe('a label that the side of the screen cuts', () => {
+  const getStyle = (isSelected) => {
+    const [label] = layOut(QUEUE.slice(0, 1));
+    const camera = createCameraMatrix({ headingDeg: 14, pitchDeg: 0, rollDeg: 0 });
+    return getLabelStyle(label, camera, 0, PHONE_VIEWPORT, { topPx: 0, bottomPx: 600 }, isSelected);
+  };
+
+  test('is hidden', () => {
+    expect(getStyle(false)).toBeNull();
+  });
+
+  test('stays when its turbine is selected', () => {
+    expect(getStyle(true)?.opacity).toBe(1);
+  });
+});
+
 test('a selected turbine in a crowd gets its label', () => {
   expect(listNumbers(layOut(QUEUE, { selectedTurbineId: QUEUE[29].turbine.id }))).toContain(30);
 });

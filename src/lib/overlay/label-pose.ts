@@ -32,8 +32,8 @@ export function getLabelCenter(
 }
 
 /**
- * Moves a label from the origin to its centre, level with the horizon. Returns null when it is off
- * the screen or reaches out of `freeArea`.
+ * Moves a label from the origin to its centre, level with the horizon. Returns null when it reaches
+ * out of `freeArea` or, unless `isSelected`, past a side, where "2.3 km" could read as ".3 km".
  */
 export function getLabelStyle(
   { direction, widthPx, heightPx }: Pick<PlacedLabel, 'direction' | 'widthPx' | 'heightPx'>,
@@ -41,15 +41,22 @@ export function getLabelStyle(
   rollDeg: number,
   viewport: Viewport,
   freeArea: FreeArea,
+  isSelected = false,
 ): { opacity: number; transform: ViewTransform } | null {
   'worklet';
   const center = getLabelCenter(direction, widthPx / 2, camera, viewport);
   if (!center) return null;
   const rollRad = rollDeg * RADIANS_PER_DEGREE;
-  const rotatedHeightPx =
-    Math.abs(Math.cos(rollRad)) * heightPx + Math.abs(Math.sin(rollRad)) * widthPx;
-  const clearancePx =
-    Math.min(center.y - freeArea.topPx, freeArea.bottomPx - center.y) - rotatedHeightPx / 2;
+  const cosRoll = Math.abs(Math.cos(rollRad));
+  const sinRoll = Math.abs(Math.sin(rollRad));
+  const verticalClearancePx =
+    Math.min(center.y - freeArea.topPx, freeArea.bottomPx - center.y) -
+    (cosRoll * heightPx + sinRoll * widthPx) / 2;
+  const sideClearancePx =
+    Math.min(center.x, viewport.width - center.x) - (cosRoll * widthPx + sinRoll * heightPx) / 2;
+  const clearancePx = isSelected
+    ? verticalClearancePx
+    : Math.min(verticalClearancePx, sideClearancePx + LABEL_FADE_DISTANCE_PX);
   if (clearancePx <= 0) return null;
   return {
     opacity: Math.min(1, clearancePx / LABEL_FADE_DISTANCE_PX),
