@@ -2,6 +2,8 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -49,6 +51,27 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 /** Replaces the default, which screen readers announce as an adjustable control in English. */
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View pointerEvents="none" style={style} />;
+}
+
+function DragHandle({ color }: { color: string }): ReactElement {
+  return (
+    <View
+      className="my-[9px] h-1 w-10 self-center rounded-full"
+      style={{ backgroundColor: color }}
+    />
+  );
+}
+
+/** Keeps scrolling content from showing behind the home bar. */
+function SafeAreaCover({
+  color,
+  ...props
+}: BottomSheetFooterProps & { color: string }): ReactElement {
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={{ height: useSafeAreaInsets().bottom, backgroundColor: color }} />
+    </BottomSheetFooter>
+  );
 }
 
 /** A bottom sheet that fits its content. It is hidden while its screen is not focused. */
@@ -116,18 +139,8 @@ function PresentedSheet({
         borderTopRightRadius: 30,
         marginHorizontal: -1,
       }}
-      handleComponent={() => (
-        <View
-          style={{
-            alignSelf: 'center',
-            width: 40,
-            height: 4,
-            borderRadius: 2,
-            marginVertical: 9,
-            backgroundColor: palette.border,
-          }}
-        />
-      )}
+      handleComponent={() => <DragHandle color={palette.border} />}
+      footerComponent={(props) => <SafeAreaCover {...props} color={palette.surface} />}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <ThemeProvider
