@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getDestination } from '~/lib/geo/great-circle';
 
 import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { createOwnProject, NORTH_PROJECT } from '../../dev/fixture/own-projects';
 import { advanceTime, renderApplication } from '../support/render-application';
+import { pressElement } from '../support/screen-driver';
 
 function createTurbine(bearingDeg, distanceM, hubHeightM, rotorDiameterM) {
   return { ...getDestination(DEFAULT_POSITION, bearingDeg, distanceM), hubHeightM, rotorDiameterM };
@@ -35,14 +36,9 @@ async function openCompare(options = {}) {
   return app;
 }
 
-async function press(element) {
-  fireEvent.press(element);
-  await advanceTime(1000);
-}
-
 async function chooseAlternative(side, alternativeId) {
-  await press(screen.getByTestId(`compare-picker-${side}`));
-  await press(screen.getByTestId(`compare-option-${alternativeId}`));
+  await pressElement(screen.getByTestId(`compare-picker-${side}`));
+  await pressElement(screen.getByTestId(`compare-option-${alternativeId}`));
 }
 
 function getFigures(name) {
@@ -89,8 +85,8 @@ test('distances are measured from a saved viewpoint once it is chosen', async ()
   };
   await openCompare({ viewpoints: [viewpoint] });
 
-  await press(screen.getByTestId('compare-viewpoint'));
-  await press(screen.getByText('The church'));
+  await pressElement(screen.getByTestId('compare-viewpoint'));
+  await pressElement(screen.getByText('The church'));
 
   expect(getFigures('nearestTurbine')).toEqual(['5.0 km', '6.0 km']);
 });
@@ -98,7 +94,7 @@ test('distances are measured from a saved viewpoint once it is chosen', async ()
 test('"View in AR" opens the alternative of its column', async () => {
   await openCompare();
 
-  await press(screen.getByRole('button', { name: 'View in AR: Valley' }));
+  await pressElement(screen.getByRole('button', { name: 'View in AR: Valley' }));
 
   expect(screen).toHavePathname('/ar');
   expect(screen).toHaveSearchParams({ projectId: 'farm', alternativeId: 'farm-2' });
@@ -107,7 +103,7 @@ test('"View in AR" opens the alternative of its column', async () => {
 test('a project with one alternative offers to add a copy in the editor', async () => {
   await openCompare({ initialUrl: '/compare?projectId=north', ownProjects: [NORTH_PROJECT] });
 
-  await press(screen.getByRole('button', { name: 'Add alternative' }));
+  await pressElement(screen.getByRole('button', { name: 'Add alternative' }));
 
   expect(screen).toHavePathname('/editor');
   expect(screen.getByRole('tab', { name: /Alternative B/, selected: true })).toBeOnTheScreen();

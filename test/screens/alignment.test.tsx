@@ -8,19 +8,15 @@ import { createViewport } from '~/lib/projection/viewport';
 import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { getDrawnHub, openAr } from '../support/ar-driver';
 import { advanceTime } from '../support/render-application';
+import { pressByRole } from '../support/screen-driver';
 
 const { width, height } = Dimensions.get('window');
 const { focalLengthPx } = createViewport(width, height);
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(1000);
-}
-
 async function pickLandmarkToTheNorth(distanceM) {
   const { lat, lon } = getDestination(DEFAULT_POSITION, 0, distanceM);
-  await pressControl('Align');
-  await pressControl('Pick a landmark on the map');
+  await pressByRole('button', 'Align');
+  await pressByRole('button', 'Pick a landmark on the map');
   fireEvent.changeText(screen.getByTestId('picker-coordinates'), `${lat}, ${lon}`);
   fireEvent.press(screen.getByTestId('picker-confirm'));
   await advanceTime(100);
@@ -30,7 +26,7 @@ async function pickLandmarkToTheNorth(distanceM) {
 async function openAlignedAr(compassErrorDeg = 12) {
   const app = await openAr({ device: { compassErrorDeg, sensorNoiseDeg: 0.3 } });
   await pickLandmarkToTheNorth(3000);
-  await pressControl('Align here');
+  await pressByRole('button', 'Align here');
   return app;
 }
 
@@ -63,14 +59,14 @@ test('a landmark that is too near for the GPS accuracy is refused', async () => 
 test('a large correction is applied only after a confirmation', async () => {
   await openAlignedAr(40);
   expect(getDrawnHub()).toBeNull();
-  await pressControl('Use it anyway');
+  await pressByRole('button', 'Use it anyway');
   expect(getHubErrorDeg()).toBeLessThan(0.5);
 });
 
 test('Reset returns the view to the compass', async () => {
   await openAlignedAr();
-  await pressControl('Align');
-  await pressControl('Reset');
+  await pressByRole('button', 'Align');
+  await pressByRole('button', 'Reset');
   expect(getHubErrorDeg()).toBeCloseTo(12, 0);
 });
 
@@ -80,7 +76,7 @@ test('after the background the alignment is paused until the user keeps it', asy
   await app.setDeviceState({ isForeground: true });
   await advanceTime(1000);
   expect(queryBadge()).toBeNull();
-  await pressControl('Keep it');
+  await pressByRole('button', 'Keep it');
   expect(queryBadge()).toBeOnTheScreen();
 });
 
@@ -94,7 +90,7 @@ test('a move asks about the alignment', async () => {
 test('the hint is shown until the panel has been opened once', async () => {
   const app = await openAr();
   expect(screen.getByText('Turbines on the wrong hill?')).toBeOnTheScreen();
-  await pressControl('Align');
+  await pressByRole('button', 'Align');
   await app.restart('/ar?projectId=north');
   await advanceTime(1000);
   expect(screen.getByRole('button', { name: 'Align' })).toBeOnTheScreen();
@@ -103,8 +99,8 @@ test('the hint is shown until the panel has been opened once', async () => {
 
 test("a screen reader's slider moves the skyline", async () => {
   await openAr({ device: { compassErrorDeg: 2 } });
-  await pressControl('Align');
-  await pressControl('Skyline', 'radio');
+  await pressByRole('button', 'Align');
+  await pressByRole('radio', 'Skyline');
   const slider = await screen.findByRole(
     'slider',
     { name: 'Computed skyline' },
@@ -113,6 +109,6 @@ test("a screen reader's slider moves the skyline", async () => {
   const decrement = { nativeEvent: { actionName: 'decrement' } };
   fireEvent(slider, 'accessibilityAction', decrement);
   fireEvent(slider, 'accessibilityAction', decrement);
-  await pressControl('Done');
+  await pressByRole('button', 'Done');
   expect(getHubErrorDeg()).toBeLessThan(0.1);
 });

@@ -4,6 +4,7 @@ import { DEFAULT_POSITION } from '../../dev/fixture/default-position';
 import { createOwnProject, NORTH_PROJECT } from '../../dev/fixture/own-projects';
 import { createSyntheticModel } from '../../dev/fixture/synthetic-terrain';
 import { advanceTime, renderApplication } from '../support/render-application';
+import { pressByRole } from '../support/screen-driver';
 
 const START_URL = '/viewpoint?projectId=north';
 const VIEW_URL = `${START_URL}&lat=59.2&lon=14.62`;
@@ -29,19 +30,14 @@ async function openScreen(options = {}) {
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
-
 async function submitName(name) {
   fireEvent.changeText(screen.getByTestId('viewpoint-name'), name);
-  await pressButton('Save');
+  await pressByRole('button', 'Save');
 }
 
 async function openWithSavedViewpoint() {
   const app = await openScreen();
-  await pressButton('Save viewpoint');
+  await pressByRole('button', 'Save viewpoint');
   await submitName('  Church steps ');
   await app.restart(START_URL);
   return app;
@@ -77,7 +73,7 @@ test.each([
 test('a tap on the notices lists those that the summary leaves out', async () => {
   await openScreen({ terrainModel: createTerrain({ ridgeHeightM: 150 }) });
   expect(getNotices()).not.toHaveTextContent(/Trees and buildings/);
-  await pressButton('+1');
+  await pressByRole('button', '+1');
   expect(screen.getByTestId('scene-notes')).toHaveTextContent(/Trees and buildings/);
 });
 
@@ -103,15 +99,15 @@ test('a link with invalid coordinates asks for a viewpoint', async () => {
 
 test('without a map, typed coordinates open the view', async () => {
   await openScreen({ initialUrl: START_URL, device: { map: 'noToken' } });
-  await pressButton(/Enter coordinates/);
+  await pressByRole('button', /Enter coordinates/);
   fireEvent.changeText(screen.getByTestId('picker-coordinates'), '59,2 14,62');
-  await pressButton('Use this point');
+  await pressByRole('button', 'Use this point');
   expect(screen.getByTestId('change-viewpoint')).toHaveTextContent(/59\.20000, 14\.62000/);
 });
 
 test('"My position" opens the view from there', async () => {
   await openScreen({ initialUrl: START_URL });
-  await pressButton(/My position/);
+  await pressByRole('button', /My position/);
   expect(screen.getByTestId('change-viewpoint')).toHaveTextContent(/My position.*Ground 100 m/);
 });
 
@@ -126,13 +122,13 @@ test('a screen reader can turn the view', async () => {
 
 test('the zoom button doubles the zoom', async () => {
   await openScreen();
-  await pressButton('Zoom in');
+  await pressByRole('button', 'Zoom in');
   expect(screen.getByTestId('zoom-level')).toHaveTextContent('2×');
 });
 
 test('the stamp says that the view is drawn, and names a saved viewpoint', async () => {
   await openWithSavedViewpoint();
-  await pressButton(/^Church steps/);
+  await pressByRole('button', /^Church steps/);
   fireEvent.press(screen.getByTestId('shutter'));
   const stamp = await screen.findByTestId(
     'snapshot-stamp',
@@ -154,7 +150,7 @@ describe('saved viewpoints', () => {
 
   test('one can be renamed', async () => {
     await openWithSavedViewpoint();
-    await pressButton('Rename Church steps');
+    await pressByRole('button', 'Rename Church steps');
     await submitName('Porch');
     expect(screen.getByText('Porch')).toBeOnTheScreen();
     expect(screen.queryByText('Church steps')).toBeNull();
@@ -162,15 +158,15 @@ describe('saved viewpoints', () => {
 
   test('one is deleted only after a confirmation', async () => {
     await openWithSavedViewpoint();
-    await pressButton('Delete Church steps');
+    await pressByRole('button', 'Delete Church steps');
     expect(screen.getByText('Church steps', { includeHiddenElements: true })).toBeOnTheScreen();
-    await pressButton('Delete');
+    await pressByRole('button', 'Delete');
     expect(screen.getByText(/None yet/)).toBeOnTheScreen();
   });
 
   test('an empty name is refused', async () => {
     await openScreen();
-    await pressButton('Save viewpoint');
+    await pressByRole('button', 'Save viewpoint');
     await submitName('  ');
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   });
@@ -178,7 +174,7 @@ describe('saved viewpoints', () => {
   test('a failed save says so and keeps the typed name', async () => {
     const app = await openScreen();
     await app.setDeviceState({ database: 'writeFailing' });
-    await pressButton('Save viewpoint');
+    await pressByRole('button', 'Save viewpoint');
     await submitName('Porch');
     expect(screen.getByText(/Could not save the viewpoint/)).toBeOnTheScreen();
     expect(screen.getByTestId('viewpoint-name')).toHaveDisplayValue('Porch');
