@@ -1,20 +1,9 @@
 import type { Kysely } from 'kysely';
 
-import type { ProjectSource, ProjectStatus, Turbine, WindInfo } from '~/lib/projects/project';
+import type { Project, Turbine, WindInfo } from '~/lib/projects/project';
 
-export interface ProjectRow {
-  id: string;
-  source: ProjectSource;
-  externalId: string | null;
-  name: string;
-  status: ProjectStatus;
-  municipality: string | null;
-  notes: string;
-  activeAlternativeId: string;
-  unpositionedTurbineCount: number;
+export interface ProjectRow extends Omit<Project, 'alternatives' | 'wind' | 'isAppealed'> {
   isAppealed: 0 | 1;
-  createdAt: string;
-  updatedAt: string;
 }
 
 export interface DatabaseSchema {
@@ -36,3 +25,14 @@ export interface DatabaseSchema {
 }
 
 export type Database = Kysely<DatabaseSchema>;
+
+/** The columns that make up a `Turbine`. */
+export const TURBINE_COLUMNS = [
+  'turbine.id',
+  'lat',
+  'lon',
+  'hubHeightM',
+  'rotorDiameterM',
+  'groundElevationM',
+  'dimensionsSource',
+] as const;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Database } from '~/lib/database/schema';
+import { type Database, TURBINE_COLUMNS } from '~/lib/database/schema';
 
 import type { Alternative, Project, ProjectSource, ProjectSummary } from './project';
 
@@ -16,16 +16,7 @@ async function listAlternatives(database: Database, projectId: string): Promise<
   );
   const turbineRows = await database
     .selectFrom('turbine')
-    .select([
-      'alternativeId',
-      'id',
-      'lat',
-      'lon',
-      'hubHeightM',
-      'rotorDiameterM',
-      'groundElevationM',
-      'dimensionsSource',
-    ])
+    .select(['alternativeId', ...TURBINE_COLUMNS])
     .where('alternativeId', 'in', [...alternativesById.keys()])
     .orderBy('order')
     .execute();

@@ -1,4 +1,4 @@
-import type { Database } from '~/lib/database/schema';
+import { type Database, TURBINE_COLUMNS } from '~/lib/database/schema';
 import { getBoundsAround, getDistanceM } from '~/lib/geo/great-circle';
 import type { Position } from '~/lib/geo/position';
 import type { Eye } from '~/lib/projection/placement';
@@ -18,15 +18,7 @@ export async function listNearbyTurbines(
     .selectFrom('turbine')
     .innerJoin('alternative', 'alternative.id', 'turbine.alternativeId')
     .innerJoin('project', 'project.id', 'alternative.projectId')
-    .select([
-      'turbine.id',
-      'lat',
-      'lon',
-      'hubHeightM',
-      'rotorDiameterM',
-      'groundElevationM',
-      'dimensionsSource',
-    ])
+    .select(TURBINE_COLUMNS)
     .select(['turbine.order', 'projectId', 'project.name', 'status', 'municipality'])
     .where('source', '=', 'public')
     .where('status', 'in', ['planned', 'permitted', 'built'])
