@@ -28,7 +28,7 @@ export const common: Translation<'common'> = {
     unknown: 'Okänt',
     own: 'Eget',
   },
-  compassPoints: { n: 'N', ne: 'NO', e: 'O', se: 'SO', s: 'S', sw: 'SV', w: 'V', nw: 'NV' },
+  compassPoints: { n: 'N', ne: 'NO', e: 'Ö', se: 'SO', s: 'S', sw: 'SV', w: 'V', nw: 'NV' },
   caveats: {
     derivedDimensions: 'Navhöjd och rotordiameter är antagna',
     defaultDimensions: 'Höjd saknas i registret, ritas som 245 m',

@@ -67,7 +67,7 @@ export const map: Translation<'map'> = {
     maxTip: 'Maxhöjd',
     nearest: 'Närmast',
     fromYou: 'Från dig',
-    wind: 'Förhärskande vind',
+    wind: 'Vanligaste vind',
     windFrom: 'Från {{direction}}',
     noWind: 'Inga vinddata',
     unpositioned_one: 'Ytterligare {{count}} verk är registrerat utan position och ritas inte',
